@@ -1,0 +1,30 @@
+import { type Aggregation, AGGREGATIONS, type ChartType, type ParameterType } from '../types';
+
+interface TypeCapabilities {
+  /** Values are in `numValue`, and the type has the six statistics and goals. */
+  isNumeric: boolean;
+  /** The default comes first. */
+  aggregations: readonly [Aggregation, ...Aggregation[]];
+  /** The default comes first. */
+  chartTypes: readonly ChartType[];
+}
+
+export const TYPE_CAPABILITIES: Record<ParameterType, TypeCapabilities> = {
+  number: { isNumeric: true, aggregations: AGGREGATIONS, chartTypes: ['line', 'bar', 'timeOfDay'] },
+  rating: {
+    isNumeric: true,
+    aggregations: AGGREGATIONS,
+    chartTypes: ['line', 'pie', 'bar', 'timeOfDay'],
+  },
+  boolean: {
+    isNumeric: true,
+    aggregations: ['sum', 'avg', 'min', 'max', 'last', 'count'],
+    chartTypes: ['line', 'pie', 'bar', 'timeOfDay'],
+  },
+  choice: {
+    isNumeric: false,
+    aggregations: ['count', 'last'],
+    chartTypes: ['pie', 'line', 'bar', 'timeOfDay'],
+  },
+  text: { isNumeric: false, aggregations: ['count', 'last'], chartTypes: [] },
+};
