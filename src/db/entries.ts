@@ -1,0 +1,116 @@
+import { VALUE_SCALE } from '../domain/decimal';
+import { ALL_DAYS } from '../domain/periods';
+import { MS_PER_DAY } from '../domain/time';
+import type { SqlExecutor, SqlValue } from '../services/sql';
+import type { DayNumber, DayRange, Entry } from '../types';
+
+/** An SQL expression for the `parameterKey` of the parameter id bound as `?1`. */
+export const PARAMETER_KEY_SQL = '(SELECT parameterKey FROM parameters WHERE id = ?1)';
+
+// Upper bound on the distance between an entry's day and its instant: UTC offset plus day start.
+const MAX_DAY_SHIFT = 3;
+
+export type EntryCursor = Pick<Entry, 'instantMs' | 'sequence'>;
+
+/** Selects whole entries. `clauses` starts at FROM and aliases entries as `e` and parameters as `p`. */
+export async function selectEntries(
+  db: SqlExecutor,
+  clauses: string,
+  params: readonly SqlValue[] = [],
+): Promise<Entry[]> {
+  const rows = await db.execute<Omit<Entry, 'dateOnly'> & { dateOnly: number }>(
+    `SELECT e.id, p.id AS parameterId, e.instantMs, e.offsetMinutes, e.hour IS NULL AS dateOnly,
+       e.scaledValue / ${VALUE_SCALE}.0 AS numValue, e.textValue, e.note, e.createdAt, e.updatedAt,
+       e.day, e.sequence
+     ${clauses}`,
+    params,
+  );
+  return rows.map(row => ({ ...row, dateOnly: row.dateOnly === 1 }));
+}
+
+export async function findEntry(db: SqlExecutor, entryId: string): Promise<Entry | null> {
+  const [entry] = await selectEntries(
+    db,
+    'FROM entries e JOIN parameters p USING (parameterKey) WHERE e.id = ?',
+    [entryId],
+  );
+  return entry ?? null;
+}
+
+/** Up to `limit` entries of one parameter, newest first, that are older than `before`. */
+export function listEntries(
+  db: SqlExecutor,
+  parameterId: string,
+  { range = ALL_DAYS, limit, before }: { range?: DayRange; limit: number; before?: EntryCursor },
+): Promise<Entry[]> {
+  const cursor = before ?? { instantMs: (range.endDay + MAX_DAY_SHIFT) * MS_PER_DAY, sequence: 0 };
+  const minInstantMs = (range.startDay - MAX_DAY_SHIFT) * MS_PER_DAY;
+  return selectEntries(
+    db,
+    `FROM parameters p CROSS JOIN entries e INDEXED BY entriesByInstant USING (parameterKey)
+     WHERE p.id = ?1 AND e.instantMs BETWEEN ?2 AND ?3 AND (e.instantMs < ?3 OR e.sequence < ?4)
+       AND e.day BETWEEN ?5 AND ?6
+     ORDER BY e.instantMs DESC, e.sequence DESC LIMIT ?7`,
+    [
+      parameterId,
+      minInstantMs,
+      cursor.instantMs,
+      cursor.sequence,
+      range.startDay,
+      range.endDay,
+      limit,
+    ],
+  );
+}
+
+/** The entries of all parameters on `day`, oldest first. */
+export function listEntriesOnDay(db: SqlExecutor, day: DayNumber): Promise<Entry[]> {
+  return selectEntries(
+    db,
+    `FROM parameters p CROSS JOIN entries e INDEXED BY entriesByDay USING (parameterKey)
+     WHERE e.day = ? ORDER BY e.instantMs, e.sequence`,
+    [day],
+  );
+}
+
+/** The latest entry up to `maxDay` of each parameter that has one, by parameter id. */
+export async function getLatestEntries(
+  db: SqlExecutor,
+  maxDay: DayNumber = ALL_DAYS.endDay,
+): Promise<Record<string, Entry>> {
+  const entries = await selectEntries(
+    db,
+    `FROM parameters p CROSS JOIN entries e ON e.sequence = (
+       SELECT sequence FROM entries INDEXED BY entriesByInstant
+       WHERE parameterKey = p.parameterKey AND instantMs < ? AND day <= ?
+       ORDER BY instantMs DESC, sequence DESC LIMIT 1)`,
+    [(maxDay + MAX_DAY_SHIFT) * MS_PER_DAY, maxDay],
+  );
+  return Object.fromEntries(entries.map(entry => [entry.parameterId, entry]));
+}
+
+/** Counts the entries of one parameter, or of all when `parameterId` is omitted. */
+export async function countEntries(db: SqlExecutor, parameterId?: string): Promise<number> {
+  const [row] = await (parameterId === undefined
+    ? db.execute<{ count: number }>('SELECT count(*) AS count FROM entries')
+    : db.execute<{ count: number }>(
+        `SELECT count(*) AS count FROM entries WHERE parameterKey = ${PARAMETER_KEY_SQL}`,
+        [parameterId],
+      ));
+  return row?.count ?? 0;
+}
+
+/** From the first to the last day on which any of `parameterIds` has an entry. */
+export async function getLoggedRange(
+  db: SqlExecutor,
+  parameterIds: readonly string[],
+): Promise<DayRange | null> {
+  const [range] = await db.execute<DayRange>(
+    `SELECT min((SELECT min(day) FROM entries WHERE parameterKey = p.parameterKey)) AS startDay,
+       max((SELECT max(day) FROM entries WHERE parameterKey = p.parameterKey)) AS endDay
+     FROM parameters p WHERE p.id IN (SELECT value FROM json_each(?))
+     HAVING startDay IS NOT NULL`,
+    [JSON.stringify(parameterIds)],
+  );
+  return range ? { startDay: range.startDay, endDay: range.endDay } : null;
+}

@@ -1,0 +1,30 @@
+/** `share` opens the share sheet; `save` is "Save to device" or the browser's download. */
+export type DeliveryMethod = 'share' | 'save';
+
+export interface OutputFile {
+  /** Appends `text` as UTF-8. */
+  append(text: string): Promise<void>;
+  deliver(method: DeliveryMethod): Promise<'delivered' | 'cancelled'>;
+  /** Deletes a file that will not be delivered. */
+  discard(): Promise<void>;
+}
+
+export interface PickedFile {
+  name: string;
+  byteLength: number;
+  /** Decodes the whole file as UTF-8. Invalid bytes become U+FFFD; a BOM may remain. */
+  readText(): Promise<string>;
+  /** Deletes the app's own copy, if the platform made one. */
+  release(): Promise<void>;
+}
+
+export interface FileService {
+  /** The preferred method comes first. */
+  deliveryMethods: readonly [DeliveryMethod, ...DeliveryMethod[]];
+  /** `fileName` must be ASCII. An earlier file of that name is replaced. */
+  createFile(fileName: string, mimeType: string): Promise<OutputFile>;
+  /** Resolves to `null` when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Deletes every exported and picked file in the app's own directories. */
+  deleteTemporaryFiles(): Promise<void>;
+}
