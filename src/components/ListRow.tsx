@@ -1,0 +1,94 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createThemedStyles } from '../context/theme';
+import { SPACE } from '../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Touchable } from './controls/Touchable';
+import { Icon } from './icons/Icon';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  leading?: ReactNode;
+  /** Must not be interactive when `onPress` is set. A pressable row defaults to a chevron. */
+  trailing?: ReactNode;
+  /** Defaults to the row's text. */
+  accessibilityLabel?: string;
+  isDestructive?: boolean;
+  /** Shows the Pro lock. */
+  isLocked?: boolean;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  accessibilityLabel,
+  isDestructive,
+  isLocked,
+  onPress,
+}: ListRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText tone={isDestructive ? 'danger' : 'strong'}>{title}</AppText>
+        {subtitle ? (
+          <AppText variant="caption" tone="quiet">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {isLocked && <Icon name="lock" size={16} tone="gold" />}
+      {trailing ?? (onPress && <Icon name="chevronRight" size={16} tone="quiet" />)}
+    </>
+  );
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  const label = isLocked ? t('common.lockedLabel', { label: title }) : (accessibilityLabel ?? null);
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+export function Divider() {
+  return <View style={useStyles().divider} />;
+}
+
+/** A card that separates its children with hairlines. */
+export function RowCard({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={isValidElement(child) ? child.key : index}>
+          {index > 0 && <Divider />}
+          {child}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  card: { padding: 0 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: 56,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+  },
+  text: { flex: 1 },
+  divider: { height: 1, marginHorizontal: SPACE.lg, backgroundColor: palette.hairline },
+}));

@@ -1,0 +1,69 @@
+import { View } from 'react-native';
+import { createThemedStyles } from '../../context/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme';
+import { AppText } from '../AppText';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string; accessibilityLabel?: string }[];
+  value: Value | null;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.accessibilityLabel ?? option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              <AppText variant="captionBold" tone={isSelected ? 'action' : 'quiet'} isCentered>
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  segment: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 3,
+    borderRadius: RADIUS.control,
+  },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.control - 3,
+  },
+  selectedThumb: { backgroundColor: palette.control },
+}));

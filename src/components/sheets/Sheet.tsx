@@ -1,0 +1,185 @@
+import { type ReactNode, useContext, useEffect, useId, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../../context/layout';
+import { useMotion } from '../../context/motion';
+import { createThemedStyles } from '../../context/theme';
+import { RADIUS, SPACE } from '../../theme';
+import { AppText } from '../AppText';
+import { ColorDot } from '../ColorDot';
+import { IconButton } from '../controls/Button';
+import { SheetActiveContext, useRegisterOpenSheet } from './SheetHost';
+import { useDismissKeys } from './useDismissKeys';
+
+const ENTER_DISTANCE = 80;
+const DISMISS_DRAG_DISTANCE = 80;
+
+interface SheetProps {
+  title: string;
+  subtitle?: string | null;
+  dotColor?: string;
+  /** Controls before the close button. */
+  actions?: ReactNode;
+  /** Stays in view below the scrolling body and above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+  /** Called for the close button, the backdrop, a downward drag, Back and Escape. */
+  onClose(): void;
+}
+
+/** A bottom sheet, or a centred dialog on a wide window. Use it as a route or in a `SheetPortal`. */
+export function Sheet({
+  title,
+  subtitle,
+  dotColor,
+  actions,
+  footer,
+  children,
+  onClose,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isWide } = useLayout();
+  const motion = useMotion();
+  const viewId = useId();
+  const isActive = useContext(SheetActiveContext);
+  const [translateY] = useState(() => new Animated.Value(isWide ? SPACE.lg : ENTER_DISTANCE));
+
+  useRegisterOpenSheet(isActive);
+  useDismissKeys(viewId, isActive, onClose);
+
+  useEffect(() => {
+    Animated.timing(translateY, { ...motion, toValue: 0 }).start();
+  }, [motion, translateY]);
+
+  const dragGesture = usePanGesture({
+    enabled: !isWide,
+    disableReanimated: true,
+    activeOffsetY: SPACE.md,
+    onUpdate: event => translateY.setValue(Math.max(0, event.translationY)),
+    onDeactivate: event => {
+      Animated.timing(translateY, { ...motion, toValue: 0 }).start();
+      if (event.translationY > DISMISS_DRAG_DISTANCE) {
+        onClose();
+      }
+    },
+  });
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onClose()}
+        style={styles.backdrop}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, isWide && styles.wideFrame, { paddingTop: insets.top + SPACE.lg }]}
+      >
+        <Animated.View
+          id={viewId}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            isWide ? styles.widePanel : { paddingBottom: insets.bottom + SPACE.lg },
+            { transform: [{ translateY }] },
+          ]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              {!isWide && <View style={styles.handle} />}
+              <View style={styles.header}>
+                {dotColor ? <ColorDot color={dotColor} size={10} /> : null}
+                <View style={styles.titles}>
+                  <AppText
+                    role="heading"
+                    variant="heading"
+                    numberOfLines={3}
+                    maxFontSizeMultiplier={1.4}
+                  >
+                    {title}
+                  </AppText>
+                  {subtitle ? (
+                    <AppText variant="caption" tone="quiet" numberOfLines={2}>
+                      {subtitle}
+                    </AppText>
+                  ) : null}
+                </View>
+                {actions}
+                <IconButton
+                  icon="close"
+                  label={t('common.close')}
+                  tone="quiet"
+                  isPlain
+                  onPress={onClose}
+                />
+              </View>
+            </View>
+          </GestureDetector>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: palette.backdrop, cursor: 'auto' },
+  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  wideFrame: { alignItems: 'center', justifyContent: 'center' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: palette.card,
+  },
+  widePanel: {
+    width: 460,
+    marginBottom: SPACE.lg,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.lg,
+    borderRadius: RADIUS.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: SPACE.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.textQuiet,
+    opacity: 0.5,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
+    paddingVertical: SPACE.xs,
+  },
+  titles: { flex: 1 },
+  body: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
+}));

@@ -1,0 +1,35 @@
+import type { TFunction } from 'i18next';
+import { ValidationError, type Violation } from '../domain/validation';
+import type { NumberFormatter } from './numberFormat';
+
+// The phone's SQLite driver reports errors as text without a code.
+const STORAGE_FULL_MESSAGE = /disk is full|no space left/i;
+
+export function createErrorFormatter(numbers: NumberFormatter, t: TFunction) {
+  function formatViolation(violation: Violation): string {
+    if (violation.code !== 'outOfRange') {
+      return t(`violations.${violation.code}`, { replace: violation });
+    }
+    const [min, max] = [violation.min, violation.max].map(bound =>
+      bound === null ? null : numbers.formatQuantity(bound, violation.duration),
+    );
+    if (min && max) {
+      return t('violations.outOfRange.between', { min, max });
+    }
+    return min
+      ? t('violations.outOfRange.atLeast', { min })
+      : t('violations.outOfRange.atMost', { max });
+  }
+
+  /** The message for anything that an action throws. */
+  function formatError(error: unknown): string {
+    if (error instanceof ValidationError) {
+      return formatViolation(error.violation);
+    }
+    return t(
+      STORAGE_FULL_MESSAGE.test(String(error)) ? 'common.storageFull' : 'common.writeFailed',
+    );
+  }
+
+  return { formatError };
+}

@@ -1,0 +1,54 @@
+import type { Fraction } from 'fraction.js';
+import { convertToFraction, MAX_DECIMALS, roundHalfAwayFromZero } from '../domain/decimal';
+import { formatDuration } from '../domain/duration';
+import type { NumberMarks } from '../domain/numberInput';
+
+const MINUS_SIGN = '−';
+
+export function createNumberFormatter(languageTag: string) {
+  // Latin digits match the keypad in every locale.
+  const localeFormat = new Intl.NumberFormat(languageTag, { numberingSystem: 'latn' });
+  // Hermes on iOS has no formatToParts, so the marks come from a formatted sample.
+  const sampleMarks = localeFormat.format(11111.1).replace(/\p{Nd}/gu, '');
+  const marks: NumberMarks = {
+    groupMark: sampleMarks.slice(0, -1),
+    decimalMark: sampleMarks.slice(-1),
+  };
+
+  /** Rounds half away from zero and omits trailing zeros. */
+  function formatNumber(value: number | Fraction, maxDecimals = MAX_DECIMALS): string {
+    const rounded = roundHalfAwayFromZero(convertToFraction(value), maxDecimals);
+    // Only the integer part passes through a double, so large totals keep their decimals.
+    const [integerDigits, fractionDigits] = rounded.abs().toString().split('.');
+    const sign = rounded.lt(0) ? MINUS_SIGN : '';
+    const fractionPart = fractionDigits ? marks.decimalMark + fractionDigits : '';
+    return sign + localeFormat.format(Number(integerDigits)) + fractionPart;
+  }
+
+  /** Formats a number, or seconds as `h:mm` or `h:mm:ss`. */
+  function formatQuantity(
+    value: number | Fraction,
+    isDuration: boolean,
+    maxDecimals = MAX_DECIMALS,
+  ): string {
+    if (!isDuration) {
+      return formatNumber(value, maxDecimals);
+    }
+    const seconds = roundHalfAwayFromZero(convertToFraction(value), 0).valueOf();
+    return formatDuration(seconds).replace('-', MINUS_SIGN);
+  }
+
+  return {
+    marks,
+    formatNumber,
+    formatQuantity,
+    /** `ratio` 0.75 gives "75%". */
+    formatPercent: (ratio: number | Fraction) =>
+      `${formatNumber(convertToFraction(ratio).mul(100), 0)}%`,
+    /** Editable text for a stored value: no grouping and an ASCII minus. */
+    formatForInput: (value: number, isDuration: boolean) =>
+      isDuration ? formatDuration(value) : String(value).replace('.', marks.decimalMark),
+  };
+}
+
+export type NumberFormatter = ReturnType<typeof createNumberFormatter>;

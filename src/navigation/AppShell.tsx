@@ -1,0 +1,48 @@
+import { DefaultTheme, NavigationContainer, type Route } from '@react-navigation/native';
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { SheetHost } from '../components/sheets/SheetHost';
+import { ToastHost } from '../components/ToastHost';
+import { usePalette } from '../context/theme';
+import { joinCaption } from '../i18n/valueFormat';
+import type { RootRoutes } from '../screens/routes';
+import { AppStack } from './AppStack';
+import { BackgroundTasks } from './BackgroundTasks';
+import { LINKING } from './linking';
+
+export const AppShell = memo(function Shell() {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const isDark = palette.colorScheme === 'dark';
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: palette.page, card: palette.card },
+    }),
+    [isDark, palette],
+  );
+
+  // Browsers keep titles in their history, so a title never contains a parameter's name.
+  function formatDocumentTitle(_options: unknown, route: Route<string> | undefined): string {
+    return joinCaption(
+      route && t(`screens.${route.name as keyof RootRoutes}`),
+      t('common.appName'),
+    );
+  }
+
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={theme}
+      documentTitle={{ formatter: formatDocumentTitle }}
+    >
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <SheetHost overlay={<ToastHost />}>
+        <AppStack />
+      </SheetHost>
+      <BackgroundTasks />
+    </NavigationContainer>
+  );
+});

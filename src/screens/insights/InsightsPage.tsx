@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { LoadingSkeleton } from '../../components/QueryView';
+import { StackScreen } from '../../components/Screen';
+
+export function InsightsPage() {
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t('screens.Insights')}>
+      <LoadingSkeleton />
+    </StackScreen>
+  );
+}
