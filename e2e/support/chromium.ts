@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap(name =>
+    directories.map(directory => join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is unset`,
+    );
+  }
+  return executablePath;
+}
+
+export const CHROMIUM_LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  args: ['--disable-gpu', '--disable-quic'],
+};

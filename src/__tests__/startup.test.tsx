@@ -1,0 +1,29 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { getSettings } from '../db/settings';
+import { renderApp } from '../test-utils/renderApp';
+import { createTestDevTools } from '../test-utils/testContext';
+
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+});
+
+test('a database that fails to open can be retried', async () => {
+  const { services } = createTestDevTools();
+  jest.spyOn(services.sql, 'open').mockRejectedValueOnce(new Error('disk I/O error'));
+  render(<App services={services} />);
+  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
+});
+
+test('a database from a newer version asks for an update', async () => {
+  const { services } = createTestDevTools();
+  await services.sql.connection.execute('PRAGMA user_version = 99');
+  render(<App services={services} />);
+  expect(await screen.findByText('Update Daynotch')).toBeOnTheScreen();
+});
+
+test('an interrupted Delete all finishes at start-up', async () => {
+  const { store } = await renderApp({ settings: { erasePending: true } });
+  expect((await store.read(getSettings)).erasePending).toBe(false);
+});
