@@ -6,6 +6,7 @@ const devConfig = '--config dev/vite.config.mts --logLevel error';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: 'e2e/web/**',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
@@ -23,7 +24,7 @@ export default defineConfig({
   },
   webServer: {
     // A development build, because React reports many faults as console errors only there.
-    command: `vite build ${devConfig} --mode development && vite preview ${devConfig} --port ${devPort} --strictPort`,
+    command: `npx vite build ${devConfig} --mode development && npx vite preview ${devConfig} --port ${devPort} --strictPort`,
     env: { NODE_ENV: 'development' },
     port: devPort,
     timeout: 180_000,

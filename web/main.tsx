@@ -3,3 +3,9 @@ import { mountApp } from '../src/browser/mountApp';
 import { createBrowserServices } from '../src/browser/services';
 
 mountApp(<App services={createBrowserServices()} />);
+
+// Without this grant the browser may evict the database when the device runs low on space.
+// The API is absent on insecure origins, where the app reports that it cannot store data.
+navigator.storage
+  ?.persist()
+  .catch(error => console.warn('Cannot request persistent storage', error));
