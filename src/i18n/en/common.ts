@@ -42,6 +42,7 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  pickerTitles: { date: 'Choose a date', time: 'Choose a time' },
   dateRange: { title: 'Choose dates', from: 'From', to: 'To' },
   color: {
     label: 'Colour',
