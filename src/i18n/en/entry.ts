@@ -1,1 +1,5 @@
-export const entry = {};
+export const entry = {
+  quickValueLabel: 'Log {{name}}: {{value}}',
+  savedToast: '{{name}}: {{value}}',
+  addedToast: '{{name}} {{value}}',
+};

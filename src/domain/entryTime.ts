@@ -1,0 +1,34 @@
+import type { DayNumber, Timestamp, TimeZone } from '../types';
+import { createTimestamp, getDay, getMinuteOfDay, resolveTimeOnDay } from './time';
+
+export interface EntryTime extends Timestamp {
+  dateOnly?: boolean;
+}
+
+export interface TimeContext {
+  nowMs: number;
+  dayStartHour: number;
+  zone: TimeZone;
+}
+
+/** The day that `time` counts towards. A date-only entry ignores the day start. */
+export function getEntryDay(time: EntryTime, dayStartHour: number): DayNumber {
+  return getDay(time, time.dateOnly ? 0 : dayStartHour);
+}
+
+/** Keeps the wall-clock time of `time` and makes it count towards `day`. The result stops at now. */
+export function moveEntryToDay(time: EntryTime, day: DayNumber, context: TimeContext): EntryTime {
+  const { nowMs, dayStartHour, zone } = context;
+  if (day === getEntryDay(time, dayStartHour)) {
+    return time;
+  }
+  const { dateOnly } = time;
+  const movedTime = resolveTimeOnDay(day, getMinuteOfDay(time), dateOnly ? 0 : dayStartHour, zone);
+  return { ...(movedTime.instantMs > nowMs ? createTimestamp(nowMs, zone) : movedTime), dateOnly };
+}
+
+/** The time of a new entry: now, or the current wall-clock time on an earlier `day`. */
+export function getDefaultEntryTime(day: DayNumber | null, context: TimeContext): EntryTime {
+  const now = createTimestamp(context.nowMs, context.zone);
+  return day === null ? now : moveEntryToDay(now, day, context);
+}
