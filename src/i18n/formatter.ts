@@ -2,6 +2,7 @@ import type { DeviceLocale } from '../services/device';
 import { i18n } from '.';
 import { createDateFormatter } from './dateFormat';
 import { createErrorFormatter } from './errorFormat';
+import { createGoalFormatter } from './goalFormat';
 import { createNumberFormatter } from './numberFormat';
 import { createValueFormatter } from './valueFormat';
 
@@ -11,6 +12,7 @@ export function createFormatter(locale: DeviceLocale) {
     ...numbers,
     ...createDateFormatter(locale, i18n.t),
     ...createValueFormatter(numbers, i18n.t),
+    ...createGoalFormatter(numbers, i18n.t),
     ...createErrorFormatter(numbers, i18n.t),
   };
 }

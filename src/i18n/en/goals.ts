@@ -1,1 +1,51 @@
-export const goals = {};
+export const goals = {
+  panelTitle: 'Goal',
+  setGoal: 'Set a goal',
+  setGoalHint: 'A target for each day, week or month',
+  newGoal: 'New goal',
+  editGoal: 'Edit goal',
+  editLabel: 'Edit goal: {{rule}}',
+  progressLabel: 'Goal progress',
+  periodNouns: { day: 'day', week: 'week', month: 'month' },
+  periodAdjectives: { day: 'Daily', week: 'Weekly', month: 'Monthly' },
+  methods: { avg: 'average', min: 'lowest', max: 'highest', last: 'latest', share: 'share of yes' },
+  rule: {
+    total: {
+      atLeast: 'At least {{target}} a {{period}}',
+      atMost: 'At most {{target}} a {{period}}',
+    },
+    level: {
+      atLeast: '{{period}} {{method}} at least {{target}}',
+      atMost: '{{period}} {{method}} at most {{target}}',
+    },
+    yesOrNo: '“{{target}}” every {{period}}',
+  },
+  line: {
+    atLeast: 'goal {{target}}',
+    atMost: 'limit {{target}}',
+    percent: '{{percent}} of {{target}}',
+    within: 'within {{target}}',
+    over: 'over {{target}}',
+    met: 'goal met',
+    unmet: 'goal not met',
+  },
+  distance: {
+    empty: 'Nothing logged yet',
+    met: 'Goal met',
+    unmet: 'Not met',
+    atLeast: { met: 'Goal met · {{amount}} extra', unmet: '{{amount}} to go' },
+    atMost: { met: 'Goal met · {{amount}} left', unmet: 'Not met · {{amount}} over' },
+  },
+  over: 'Over',
+  outcomes: { met: 'Met', missed: 'Missed', pending: 'In progress', empty: 'Nothing logged' },
+  streak: {
+    none: 'No streak yet',
+    day_one: '{{count}} day in a row',
+    day_other: '{{count}} days in a row',
+    week_one: '{{count}} week in a row',
+    week_other: '{{count}} weeks in a row',
+    month_one: '{{count}} month in a row',
+    month_other: '{{count}} months in a row',
+  },
+  tally: '{{metCount}} met · {{missedCount}} missed',
+};
