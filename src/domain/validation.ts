@@ -8,6 +8,9 @@ export type Violation =
         'valueRequired' | 'invalidNumber' | 'invalidDuration' | 'invalidRating' | 'invalidOption';
     }
   | { code: 'nameRequired' | 'nameTaken' | 'recordMissing' | 'futureTime' | 'parameterLimit' }
+  | {
+      code: 'maxBelowMin' | 'rangeHasNoValue' | 'optionsRequired' | 'optionRepeated' | 'typeLocked';
+    }
   | { code: 'textTooLong'; maxLength: number }
   | ({ code: 'outOfRange' } & Pick<Parameter, 'min' | 'max' | 'duration'>);
 
