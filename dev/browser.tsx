@@ -14,7 +14,7 @@ declare global {
   }
 }
 
-const devTools = createDevTools(createBrowserServices());
+const devTools = createDevTools(createBrowserServices(), localStorage);
 window.devTools = devTools;
 
 async function loadInitialData({ isPro, withSampleHistory, ...seed }: InitialData): Promise<void> {

@@ -2,12 +2,14 @@ import type { ActionContext } from '../src/actions/actionContext';
 import { deleteAllData } from '../src/actions/deleteAllData';
 import { openStore } from '../src/db/openStore';
 import type { Services } from '../src/services';
+import { createBillingStandIn, type StandInStorage } from './billingStandIn';
 import { createSampleHistory } from './sampleHistory';
 import { applySeed, type Seed } from './seed';
 
 /** Adds the stand-ins to a platform's services, with the controls that the panel and tests use. */
-export function createDevTools(platformServices: Services) {
-  const services: Services = { ...platformServices };
+export function createDevTools(platformServices: Services, standInStorage?: StandInStorage) {
+  const billing = createBillingStandIn(platformServices.clock, standInStorage);
+  const services: Services = { ...platformServices, billing: billing.service };
 
   async function getContext(): Promise<ActionContext> {
     return { store: await openStore(services.sql), services };
@@ -19,6 +21,7 @@ export function createDevTools(platformServices: Services) {
 
   return {
     services,
+    billing,
     getContext,
     loadSeed,
     /** Replaces all data. */
@@ -26,8 +29,11 @@ export function createDevTools(platformServices: Services) {
       await deleteAllData(await getContext());
       await loadSeed(createSampleHistory(services.clock));
     },
-    setPro: (proActive: boolean) =>
-      loadSeed({ settings: { proActive, proCheckedAt: services.clock.getNowMs() } }),
+    /** Sets the billing stand-in too, so that the next status check agrees. */
+    async setPro(proActive: boolean): Promise<void> {
+      await billing.updateState({ isSubscribed: proActive });
+      await loadSeed({ settings: { proActive, proCheckedAt: services.clock.getNowMs() } });
+    },
   };
 }
 

@@ -1,10 +1,12 @@
 import type { DevTools } from '../devTools';
+import { BillingSection } from './BillingSection';
 import { SampleDataSection } from './SampleDataSection';
 
 export function DevPanel({ devTools }: { devTools: DevTools }) {
   return (
     <>
       <SampleDataSection devTools={devTools} />
+      <BillingSection devTools={devTools} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { createContext, type ReactNode, type RefObject, useRef } from 'react';
+import { createContext, type ReactNode, type RefObject, useEffect, useRef, useState } from 'react';
 import { countAvailableSlots } from '../domain/entitlement';
 import type { ProFeature } from '../types';
 import { useCatalog } from './catalog';
@@ -15,16 +15,24 @@ export function ProGateProvider({ children }: { children: ReactNode }) {
   return <ContinuationContext value={continuation}>{children}</ContinuationContext>;
 }
 
-/** What the Upgrade sheet runs after a purchase. */
-export function useUpgradeContinuation() {
-  return useRequiredContext(ContinuationContext);
+/** What the Upgrade sheet runs after a purchase. A later mount of the sheet never inherits it. */
+export function useUpgradeContinuation(): Continuation | null {
+  const pendingContinuation = useRequiredContext(ContinuationContext);
+  const [continuation] = useState(() => pendingContinuation.current);
+  useEffect(
+    () => () => {
+      pendingContinuation.current = null;
+    },
+    [pendingContinuation],
+  );
+  return continuation;
 }
 
 /** Each function runs `action` at once if allowed, and otherwise after an upgrade. */
 export function useProGate() {
   const navigation = useNavigation();
   const { isPro, parameters } = useCatalog();
-  const continuation = useUpgradeContinuation();
+  const continuation = useRequiredContext(ContinuationContext);
 
   function requirePro(feature: ProFeature, action: Continuation): void {
     if (isPro) {

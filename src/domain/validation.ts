@@ -11,6 +11,7 @@ export type Violation =
   | {
       code: 'maxBelowMin' | 'rangeHasNoValue' | 'optionsRequired' | 'optionRepeated' | 'typeLocked';
     }
+  | { code: 'proRequired' | 'goalUnsupported' | 'targetNotPositive' | 'endBeforeStart' }
   | { code: 'textTooLong'; maxLength: number }
   | ({ code: 'outOfRange' } & Pick<Parameter, 'min' | 'max' | 'duration'>);
 

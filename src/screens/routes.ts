@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { IsoDate, ProFeature } from '../types';
 
 // Params also arrive from links, so every value is a string and each screen validates its own.
@@ -42,7 +42,7 @@ export type SheetRoutes = {
 export type RootRoutes = PageRoutes & SheetRoutes;
 
 export interface RouteProps<Name extends keyof RootRoutes> {
-  route: { params: RootRoutes[Name] };
+  route: RouteProp<RootRoutes, Name>;
 }
 
 declare global {

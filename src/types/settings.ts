@@ -24,4 +24,12 @@ export interface Settings extends Preferences, PurchaseState {
 }
 
 /** What a free user tried to open; the Upgrade sheet explains it. */
-export type ProFeature = 'parameterLimit' | 'goals' | 'widgets' | 'bar' | 'timeOfDay' | 'overview';
+export const PRO_FEATURES = [
+  'parameterLimit',
+  'goals',
+  'widgets',
+  'bar',
+  'timeOfDay',
+  'overview',
+] as const;
+export type ProFeature = (typeof PRO_FEATURES)[number];

@@ -18,6 +18,10 @@ export const violations = {
   typeLocked: 'The type can’t change once there are entries',
   textTooLong: 'Use {{maxLength}} characters or fewer',
   futureTime: 'Choose a time that isn’t in the future',
+  proRequired: 'This needs Pro',
+  goalUnsupported: 'Choose a number, yes/no or rating parameter',
+  targetNotPositive: 'Enter a target above 0',
+  endBeforeStart: 'Choose an end date on or after the start date',
   recordMissing: 'This has been deleted',
   parameterLimit: 'The free version tracks up to 10 parameters. Archive one, or get Pro.',
 };

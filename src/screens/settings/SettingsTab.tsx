@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { TabScreen } from '../../components/Screen';
+import { ProSection } from '../upgrade/ProSection';
 import { PreferenceSections } from './PreferenceSections';
 import { PrivacySection } from './PrivacySection';
 import { TrackingSection } from './TrackingSection';
@@ -10,6 +11,7 @@ export function SettingsTab() {
     <TabScreen title={t('screens.Settings')} subtitle={t('settings.subtitle')}>
       <TrackingSection />
       <PreferenceSections />
+      <ProSection />
       <PrivacySection />
     </TabScreen>
   );
