@@ -8,7 +8,9 @@ import { MIN_TOUCH_SIZE, SPACE } from '../theme';
 import { AppText } from './AppText';
 import { ColorDot } from './ColorDot';
 import { IconButton } from './controls/Button';
+import { Touchable } from './controls/Touchable';
 import { CornerGlow } from './CornerGlow';
+import { Icon } from './icons/Icon';
 
 const MAX_CONTENT_WIDTH = { column: 720, panes: 1280 };
 
@@ -69,22 +71,45 @@ interface TitledScreenProps extends ScreenFrameProps {
   actions?: ReactNode;
 }
 
+interface TabScreenProps extends TitledScreenProps {
+  subtitle?: string;
+  /** Makes the titles a button, marked with a chevron. */
+  titleAction?: { label: string; onPress(): void };
+}
+
 /** The frame of a tab: a large title with a subtitle. */
 export function TabScreen({
   title,
   subtitle,
+  titleAction,
   actions,
   ...frameProps
-}: TitledScreenProps & { subtitle?: string }) {
+}: TabScreenProps) {
   const styles = useStyles();
+  const titles = (
+    <>
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+        {title}
+      </AppText>
+      <View style={styles.subtitleRow}>
+        {subtitle ? (
+          <AppText tone="quiet" style={styles.shrink}>
+            {subtitle}
+          </AppText>
+        ) : null}
+        {titleAction && <Icon name="chevronDown" size={16} tone="action" />}
+      </View>
+    </>
+  );
   const header = (
     <>
-      <View style={styles.tabTitle}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
-          {title}
-        </AppText>
-        {subtitle ? <AppText tone="quiet">{subtitle}</AppText> : null}
-      </View>
+      {titleAction ? (
+        <Touchable {...titleAction} style={styles.tabTitle}>
+          {titles}
+        </Touchable>
+      ) : (
+        <View style={styles.tabTitle}>{titles}</View>
+      )}
       {actions}
     </>
   );
@@ -137,6 +162,7 @@ const useStyles = createThemedStyles(palette => ({
     paddingBottom: SPACE.md,
   },
   tabTitle: { flex: 1 },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   stackTitle: {
     flex: 1,
     flexDirection: 'row',
