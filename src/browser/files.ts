@@ -15,7 +15,12 @@ function createPickedFile(file: File): PickedFile {
   return {
     name: file.name,
     byteLength: file.size,
+    fitsInString: true,
     readText: () => file.text(),
+    async readTextChunks(onChunk) {
+      const decoder = new TextDecoder('utf-8', { fatal: true });
+      onChunk(decoder.decode(await file.arrayBuffer()), file.size);
+    },
     release: async () => {},
   };
 }
@@ -29,6 +34,7 @@ export const browserFiles: FileService = {
       async append(text) {
         parts.push(new Blob([text]));
       },
+      getByteLength: async () => new Blob(parts).size,
       async deliver() {
         downloadBlob(new Blob(parts, { type: mimeType }), fileName);
         return 'delivered';

@@ -16,10 +16,13 @@ const DATA_COLUMNS = [
   'createdAt',
   'updatedAt',
 ];
-const ROW_PLACEHOLDERS = `(?, ${DATA_COLUMNS.map(() => '?').join(', ')})`;
+const COLUMNS = ['id', ...DATA_COLUMNS];
 const ASSIGNMENTS = DATA_COLUMNS.map(column => `${column} = excluded.${column}`).join(', ');
-// The phone's driver has no statement cache, and SQLite allows 32,766 variables per statement.
-const ROWS_PER_STATEMENT = 500;
+// The rows are bound as one JSON array. `WHERE true` keeps the parser from reading ON as a join.
+const UPSERT_SQL = `INSERT INTO entries (${COLUMNS.join(', ')})
+  SELECT ${COLUMNS.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?) WHERE true
+  ON CONFLICT (id) DO UPDATE SET ${ASSIGNMENTS}`;
+const MERGE_SQL = `${UPSERT_SQL} WHERE excluded.updatedAt > updatedAt`;
 
 async function getParameterKeys(db: SqlExecutor): Promise<Map<string, number>> {
   const rows = await db.execute<{ id: string; parameterKey: number }>(
@@ -51,26 +54,72 @@ function encodeEntry(
   ];
 }
 
+async function createRowEncoder(db: SqlExecutor) {
+  const [{ dayStartHour }, parameterKeys] = await Promise.all([
+    getSettings(db),
+    getParameterKeys(db),
+  ]);
+  return (entries: readonly EntryRecord[]) =>
+    JSON.stringify(
+      entries.map(entry => encodeEntry(entry, parameterKeys.get(entry.parameterId), dayStartHour)),
+    );
+}
+
+/** Records the time of the first entry change that no backup holds. */
+async function markUnexported(db: SqlExecutor, entries: readonly EntryRecord[]): Promise<void> {
+  await db.execute('UPDATE settings SET unexportedSince = ? WHERE unexportedSince IS NULL', [
+    entries[0]?.updatedAt ?? null,
+  ]);
+}
+
 /** Inserts `entries` in order; one whose id exists is overwritten and keeps its sequence. */
 export async function upsertEntries(
   db: SqlExecutor,
   entries: readonly EntryRecord[],
 ): Promise<void> {
-  const [{ dayStartHour }, parameterKeys] = await Promise.all([
-    getSettings(db),
-    getParameterKeys(db),
+  const [encodeRows] = await Promise.all([createRowEncoder(db), markUnexported(db, entries)]);
+  await db.execute(UPSERT_SQL, [encodeRows(entries)]);
+}
+
+async function getMaxSequence(db: SqlExecutor): Promise<number> {
+  const [row] = await db.execute<{ sequence: number | null }>(
+    'SELECT max(sequence) AS sequence FROM entries',
+  );
+  return row?.sequence ?? 0;
+}
+
+/** Merges batches by id. SQLite writes one batch while the caller prepares the next. */
+export async function createEntryMerger(db: SqlExecutor) {
+  const [encodeRows, initialSequence] = await Promise.all([
+    createRowEncoder(db),
+    getMaxSequence(db),
   ]);
-  for (let startIndex = 0; startIndex < entries.length; startIndex += ROWS_PER_STATEMENT) {
-    const batch = entries.slice(startIndex, startIndex + ROWS_PER_STATEMENT);
-    await db.execute(
-      `INSERT INTO entries (id, ${DATA_COLUMNS.join(', ')})
-       VALUES ${batch.map(() => ROW_PLACEHOLDERS).join(', ')}
-       ON CONFLICT (id) DO UPDATE SET ${ASSIGNMENTS}`,
-      batch.flatMap(entry =>
-        encodeEntry(entry, parameterKeys.get(entry.parameterId), dayStartHour),
-      ),
-    );
+  let pendingWrite = Promise.resolve();
+  let changeCount = 0;
+
+  async function writeRows(rows: string): Promise<void> {
+    const [, [row]] = await Promise.all([
+      db.execute(MERGE_SQL, [rows]),
+      db.execute<{ count: number }>('SELECT changes() AS count'),
+    ]);
+    changeCount += row?.count ?? 0;
   }
+
+  return {
+    /** Resolves when the previous batch is written. */
+    async enqueueBatch(entries: readonly EntryRecord[]): Promise<void> {
+      const rows = encodeRows(entries);
+      // A write queued behind one that fills the disk would run outside the ended transaction.
+      await pendingWrite;
+      await markUnexported(db, entries);
+      pendingWrite = writeRows(rows);
+    },
+    flush: () => pendingWrite,
+    async countChanges(): Promise<{ added: number; updated: number }> {
+      const added = (await getMaxSequence(db)) - initialSequence;
+      return { added, updated: changeCount - added };
+    },
+  };
 }
 
 export async function deleteEntryRows(db: SqlExecutor, entryIds: readonly string[]): Promise<void> {

@@ -10,6 +10,7 @@ const ENCODINGS: ColumnEncodings<Settings> = {
   proActive: 'boolean',
   proCheckedAt: 'plain',
   lastBackupAt: 'plain',
+  unexportedSince: 'plain',
   erasePending: 'boolean',
 };
 const COLUMNS = Object.keys(ENCODINGS) as (keyof Settings)[];

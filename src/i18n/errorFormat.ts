@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { FileError, type FileProblem } from '../domain/transfer/fileError';
 import { ValidationError, type Violation } from '../domain/validation';
 import type { NumberFormatter } from './numberFormat';
 
@@ -21,10 +22,22 @@ export function createErrorFormatter(numbers: NumberFormatter, t: TFunction) {
       : t('violations.outOfRange.atMost', { max });
   }
 
+  function formatFileProblem(problem: FileProblem): string {
+    if (problem.code !== 'invalidRecord') {
+      return t(`backup.problems.${problem.code}`, { replace: problem });
+    }
+    const { kind, index, fault, field } = problem;
+    const record = t(`backup.recordKinds.${kind}`, { number: numbers.formatNumber(index + 1) });
+    return t(`backup.recordFaults.${fault}`, { record, field });
+  }
+
   /** The message for anything that an action throws. */
   function formatError(error: unknown): string {
     if (error instanceof ValidationError) {
       return formatViolation(error.violation);
+    }
+    if (error instanceof FileError) {
+      return t('backup.problemMessage', { cause: formatFileProblem(error.problem) });
     }
     return t(
       STORAGE_FULL_MESSAGE.test(String(error)) ? 'common.storageFull' : 'common.writeFailed',

@@ -4,6 +4,7 @@ export type DeliveryMethod = 'share' | 'save';
 export interface OutputFile {
   /** Appends `text` as UTF-8. */
   append(text: string): Promise<void>;
+  getByteLength(): Promise<number>;
   deliver(method: DeliveryMethod): Promise<'delivered' | 'cancelled'>;
   /** Deletes a file that will not be delivered. */
   discard(): Promise<void>;
@@ -12,8 +13,15 @@ export interface OutputFile {
 export interface PickedFile {
   name: string;
   byteLength: number;
+  /** False when the platform cannot hold the content in one string. */
+  fitsInString: boolean;
   /** Decodes the whole file as UTF-8. Invalid bytes become U+FFFD; a BOM may remain. */
   readText(): Promise<string>;
+  /**
+   * Decodes the file as UTF-8 without its BOM, and passes each chunk with the number of bytes read
+   * so far. Rejects with a `TypeError` for invalid bytes, and with whatever `onChunk` throws.
+   */
+  readTextChunks(onChunk: (text: string, readByteCount: number) => void): Promise<void>;
   /** Deletes the app's own copy, if the platform made one. */
   release(): Promise<void>;
 }

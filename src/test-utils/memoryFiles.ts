@@ -1,3 +1,27 @@
+import { TextDecoder } from 'node:util';
+
+// Small and odd, so that chunk boundaries fall inside tokens and multi-byte characters.
+const CHUNK_BYTE_LENGTH = 1021;
+
+export function createPickedFile(name, content, overrides = {}) {
+  const bytes = Buffer.from(content);
+  return {
+    name,
+    byteLength: bytes.length,
+    fitsInString: true,
+    readText: async () => bytes.toString(),
+    async readTextChunks(onChunk) {
+      const decoder = new TextDecoder('utf-8', { fatal: true });
+      for (let start = 0; start < bytes.length; start += CHUNK_BYTE_LENGTH) {
+        const end = Math.min(start + CHUNK_BYTE_LENGTH, bytes.length);
+        onChunk(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }), end);
+      }
+    },
+    release: async () => {},
+    ...overrides,
+  };
+}
+
 /** A `FileService` that records delivered files and picks whatever `setPickedFile` provided. */
 export function createMemoryFiles() {
   const temporaryFiles = new Map();
@@ -11,6 +35,7 @@ export function createMemoryFiles() {
       temporaryFiles.set(fileName, '');
       return {
         append: async text => temporaryFiles.set(fileName, temporaryFiles.get(fileName) + text),
+        getByteLength: async () => Buffer.byteLength(temporaryFiles.get(fileName)),
         discard: async () => temporaryFiles.delete(fileName),
         async deliver(method) {
           deliveredFiles.push({ fileName, mimeType, method, text: temporaryFiles.get(fileName) });
@@ -18,14 +43,8 @@ export function createMemoryFiles() {
         },
       };
     },
-    setPickedFile(name, content) {
-      const bytes = Buffer.from(content);
-      pickedFile = {
-        name,
-        byteLength: bytes.length,
-        readText: async () => bytes.toString(),
-        release: async () => {},
-      };
+    setPickedFile(name, content, overrides) {
+      pickedFile = createPickedFile(name, content, overrides);
     },
     pickFile: async () => pickedFile,
     deleteTemporaryFiles: async () => temporaryFiles.clear(),

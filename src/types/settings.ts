@@ -19,6 +19,8 @@ export interface Settings extends Preferences, PurchaseState {
   /** When a preference last changed; `null` while all have their defaults. */
   updatedAt: number | null;
   lastBackupAt: number | null;
+  /** When the first entry that no backup holds was added or edited. */
+  unexportedSince: number | null;
   /** The database is erased, but files, flags or notifications may remain. */
   erasePending: boolean;
 }

@@ -9,6 +9,7 @@ export const STEP_001 = [
     proActive INTEGER NOT NULL DEFAULT 0,
     proCheckedAt INTEGER,
     lastBackupAt INTEGER,
+    unexportedSince INTEGER,
     erasePending INTEGER NOT NULL DEFAULT 0
   ) STRICT`,
   'INSERT INTO settings (id) VALUES (1)',

@@ -1,0 +1,91 @@
+import type { DayNumber, IsoDate, Timestamp } from '../types';
+import {
+  formatIsoDate,
+  getWallClockMs,
+  MS_PER_DAY,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  tryParseIsoDate,
+} from './time';
+
+const ISO_TIMESTAMP =
+  /^(\d{4}-\d\d-\d\d)[T ]([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,3})\d*)?)?(?:Z|([+-])([01]\d)(?::?([0-5]\d))?)$/i;
+const TWO_DIGITS = Array.from({ length: 100 }, (_, index) => String(index).padStart(2, '0'));
+const MAX_CACHE_SIZE = 10_000;
+
+/** A file has up to millions of timestamps on a few thousand dates, and `Date` is slow. */
+function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return key => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      if (cache.size === MAX_CACHE_SIZE) {
+        cache.clear();
+      }
+      value = compute(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
+}
+
+const formatDate = memoize<DayNumber, IsoDate>(formatIsoDate);
+const tryParseDate = memoize(tryParseIsoDate);
+
+function formatHoursAndMinutes(totalMinutes: number): string {
+  return `${TWO_DIGITS[Math.floor(totalMinutes / 60)]}:${TWO_DIGITS[totalMinutes % 60]}`;
+}
+
+function formatWallClock(wallClockMs: number): string {
+  const day = Math.floor(wallClockMs / MS_PER_DAY);
+  const msOfDay = wallClockMs - day * MS_PER_DAY;
+  const time = formatHoursAndMinutes(Math.floor(msOfDay / MS_PER_MINUTE));
+  const seconds = TWO_DIGITS[Math.floor(msOfDay / 1000) % 60];
+  const fraction = msOfDay % 1000 === 0 ? '' : `.${String(msOfDay % 1000).padStart(3, '0')}`;
+  return `${formatDate(day)}T${time}:${seconds}${fraction}`;
+}
+
+/** `2026-03-20T18:40:00+01:00`, with milliseconds unless they are zero. */
+export function formatIsoTimestamp(timestamp: Timestamp): string {
+  const sign = timestamp.offsetMinutes < 0 ? '-' : '+';
+  const offset = formatHoursAndMinutes(Math.abs(timestamp.offsetMinutes));
+  return formatWallClock(getWallClockMs(timestamp)) + sign + offset;
+}
+
+/** `2026-03-20T17:40:00Z`, with milliseconds unless they are zero. */
+export function formatIsoInstant(instantMs: number): string {
+  return `${formatWallClock(instantMs)}Z`;
+}
+
+/** Returns `null` unless `text` is an existing ISO 8601 date and time with `Z` or a UTC offset. */
+export function tryParseIsoTimestamp(text: string): Timestamp | null {
+  const match = ISO_TIMESTAMP.exec(text);
+  if (!match) {
+    return null;
+  }
+  const [
+    ,
+    date = '',
+    hours,
+    minutes,
+    seconds = 0,
+    fraction = '0',
+    sign,
+    zoneHours = 0,
+    zoneMinutes = 0,
+  ] = match;
+  const day = tryParseDate(date);
+  if (day === null) {
+    return null;
+  }
+  const offsetMagnitude = Number(zoneHours) * 60 + Number(zoneMinutes);
+  // Subtraction from zero avoids the negative zero that `-00:00` would give.
+  const offsetMinutes = sign === '-' ? 0 - offsetMagnitude : offsetMagnitude;
+  const wallClockMs =
+    day * MS_PER_DAY +
+    Number(hours) * MS_PER_HOUR +
+    Number(minutes) * MS_PER_MINUTE +
+    Number(seconds) * 1000 +
+    Number(fraction.padEnd(3, '0'));
+  return { instantMs: wallClockMs - offsetMinutes * MS_PER_MINUTE, offsetMinutes };
+}

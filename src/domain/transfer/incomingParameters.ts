@@ -1,0 +1,63 @@
+import type { Parameter } from '../../types';
+import { countAvailableSlots } from '../entitlement';
+import { getNameKey, TEXT_LIMITS, truncateText } from '../text';
+import type { ImportResult } from './importResult';
+
+type Admission = Pick<ImportResult, 'archivedNames' | 'renames'> & { parameters: Parameter[] };
+
+/** The first of "Weight (2)", "Weight (3)" … whose key is not in `takenKeys`. */
+function addNameSuffix(name: string, takenKeys: ReadonlySet<string>): string {
+  for (let number = 2; ; number++) {
+    const suffix = ` (${number})`;
+    const stem = truncateText(name, TEXT_LIMITS.parameterName - suffix.length).trimEnd();
+    if (!takenKeys.has(getNameKey(stem + suffix))) {
+      return stem + suffix;
+    }
+  }
+}
+
+/**
+ * Applies the name suffix and the free limit to the parameters that an import will write, and
+ * returns them in the same order. One that has a local parameter's id replaces it.
+ */
+export function admitParameters(
+  localParameters: readonly Parameter[],
+  incomingParameters: readonly Parameter[],
+  isPro: boolean,
+): Admission {
+  const incomingIds = new Set(incomingParameters.map(({ id }) => id));
+  const activeLocalIds = new Set(
+    localParameters.filter(({ archived }) => !archived).map(({ id }) => id),
+  );
+  const unchanged = localParameters.filter(({ id }) => !incomingIds.has(id));
+  const slotHolders = incomingParameters.filter(({ id }) => activeLocalIds.has(id));
+  let slotCount = countAvailableSlots([...unchanged, ...slotHolders], isPro);
+
+  const usedKeys = new Set(unchanged.map(({ name }) => getNameKey(name)));
+  // A suffix must not take the name of a later incoming parameter either.
+  const reservedKeys = new Set([
+    ...usedKeys,
+    ...incomingParameters.map(({ name }) => getNameKey(name)),
+  ]);
+
+  const admission: Admission = { parameters: [], archivedNames: [], renames: [] };
+  for (const parameter of incomingParameters) {
+    let { name, archived } = parameter;
+    if (usedKeys.has(getNameKey(name))) {
+      name = addNameSuffix(name, reservedKeys);
+      admission.renames.push({ oldName: parameter.name, newName: name });
+    }
+    usedKeys.add(getNameKey(name));
+    reservedKeys.add(getNameKey(name));
+
+    const needsSlot = !archived && !activeLocalIds.has(parameter.id);
+    if (needsSlot && slotCount === 0) {
+      archived = true;
+      admission.archivedNames.push(name);
+    } else if (needsSlot) {
+      slotCount -= 1;
+    }
+    admission.parameters.push({ ...parameter, name, archived });
+  }
+  return admission;
+}

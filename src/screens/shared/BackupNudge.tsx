@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Button, IconButton } from '../../components/controls/Button';
+import { IconBadge } from '../../components/icons/IconBadge';
+import { useCatalog } from '../../context/catalog';
+import { useFormatter } from '../../context/formatter';
+import { useServices } from '../../context/services';
+import { useFlag } from '../../context/useFlag';
+import { isBackupNudgeDue } from '../../domain/backupNudge';
+import { createTimestamp, getDay } from '../../domain/time';
+import { SPACE } from '../../theme';
+
+/** Renders nothing until a backup is due. It reads the catalog and runs no query of its own. */
+export function BackupNudge() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const { settings, today } = useCatalog();
+  const { formatShortDay } = useFormatter();
+  const [dismissedAt, setDismissedAt] = useFlag<number>('backupNudgeDismissedAt');
+  const { unexportedSince, dayStartHour } = settings;
+
+  if (
+    unexportedSince === null ||
+    dismissedAt === undefined ||
+    !isBackupNudgeDue(unexportedSince, dismissedAt, clock.getNowMs())
+  ) {
+    return null;
+  }
+  const firstDay = getDay(createTimestamp(unexportedSince, clock), dayStartHour);
+  return (
+    <Card style={styles.card}>
+      <IconBadge name="shield" tone="quiet" />
+      <View style={styles.text}>
+        <AppText variant="bodyBold">{t('backup.nudge.title')}</AppText>
+        <AppText variant="caption" tone="quiet">
+          {t('backup.nudge.message', { day: formatShortDay(firstDay, today) })}
+        </AppText>
+        <Button
+          label={t('backup.exportBackup')}
+          variant="text"
+          style={styles.action}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+        />
+      </View>
+      <View style={styles.dismiss}>
+        <IconButton
+          icon="close"
+          label={t('backup.nudge.dismiss')}
+          tone="quiet"
+          isPlain
+          onPress={() => setDismissedAt(clock.getNowMs())}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: SPACE.md, paddingBottom: SPACE.xs },
+  text: { flex: 1 },
+  action: { alignSelf: 'flex-start', marginLeft: -SPACE.sm },
+  dismiss: { margin: -SPACE.md },
+});
