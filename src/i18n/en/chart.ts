@@ -1,1 +1,40 @@
-export const chart = {};
+export const chart = {
+  types: { line: 'Line', pie: 'Pie', bar: 'Bar', timeOfDay: 'Time of day' },
+  typeLabel: 'Chart type',
+  empty: 'Nothing logged in this period',
+  noData: 'no data',
+  legend: 'Legend',
+  sides: { left: 'left', right: 'right' },
+  qualifiedName: '{{name}} ({{qualifiers}})',
+  trend: '7-day trend',
+  note: 'Note',
+  target: 'Goal {{value}}',
+  otherCategories: 'All others',
+  units: {
+    count: 'entries',
+    timesYes: 'times',
+    yesNo: 'yes/no',
+    share: '% yes',
+    rating: '1–5',
+    duration: 'h:mm',
+  },
+  compact: {
+    thousand: '{{value}}k',
+    million: '{{value}}M',
+    billion: '{{value}}B',
+    trillion: '{{value}}T',
+  },
+  cursor: 'Read the chart',
+  noSelection: 'No point selected',
+  openInterval: 'Open {{reading}}',
+  summary: {
+    line: 'Line chart',
+    bar: 'Bar chart',
+    stackedBar: 'Stacked bar chart',
+    scatter: 'Scatter plot',
+    ring: 'Pie chart',
+    onePoint: '{{name}}: {{value}}, {{position}}',
+    series:
+      '{{name}}: {{pointCount}} points, from {{first}} to {{last}}. Lowest {{min}}, {{minPosition}}. Highest {{max}}, {{maxPosition}}',
+  },
+};

@@ -1,0 +1,87 @@
+import { groups, max, rollup, sum } from 'd3-array';
+import { estimateTextWidth } from './labels';
+import type { AxisTick, ChartSeries, ChartSpec, ValueScale } from './types';
+import { listValueTicks } from './valueTicks';
+
+export const AXIS_LABEL_GAP = 6;
+const MIN_DUAL_PLOT_WIDTH = 80;
+const MAX_INTERVAL_COUNTS = { shared: 5, dual: 4, lanes: 3 };
+
+export type AxisArrangement = keyof typeof MAX_INTERVAL_COUNTS;
+
+interface ScaleGroup {
+  scale: ValueScale;
+  series: ChartSeries[];
+}
+
+export interface ValueAxis extends ScaleGroup {
+  ticks: AxisTick[];
+  /** The space that the tick labels need beside the plot. */
+  width: number;
+}
+
+export function isBarMark(mark: ChartSpec['mark']): boolean {
+  return mark === 'bar' || mark === 'stackedBar';
+}
+
+function listPlottedValues({ series }: ScaleGroup, mark: ChartSpec['mark']): number[] {
+  const points = series.flatMap(item => [...item.points, ...(item.trend ?? [])]);
+  const values =
+    mark === 'stackedBar'
+      ? rollup(
+          points,
+          stack => sum(stack, point => Number(point.value)),
+          point => point.start,
+        ).values()
+      : points.map(point => Number(point.value));
+  return [...values, ...series.flatMap(item => item.target ?? [])];
+}
+
+function createAxes(
+  scaleGroups: ScaleGroup[],
+  mark: ChartSpec['mark'],
+  arrangement: AxisArrangement,
+) {
+  const listTicks = (group: ScaleGroup, minIntervalCount?: number) =>
+    listValueTicks(listPlottedValues(group, mark), group.scale.kind, {
+      includesZero: isBarMark(mark),
+      maxIntervalCount: MAX_INTERVAL_COUNTS[arrangement],
+      minIntervalCount,
+    });
+  const sharedIntervalCount =
+    arrangement === 'dual' ? max(scaleGroups, group => listTicks(group).length - 1) : undefined;
+  return scaleGroups.map(group => ({
+    ...group,
+    ticks: group.scale.formatTicks(listTicks(group, sharedIntervalCount)),
+  }));
+}
+
+/** One scale has one axis, two have a left and a right axis, and more have a lane each. */
+export function arrangeValueAxes(
+  { mark, series }: ChartSpec,
+  chartWidth: number,
+  fontSize: number,
+): { arrangement: AxisArrangement; axes: ValueAxis[] } {
+  const scaleGroups = groups(
+    series.filter(({ points }) => points.length > 0),
+    ({ scale }) => scale.key,
+  ).flatMap(([, members]) => (members[0] ? { scale: members[0].scale, series: members } : []));
+
+  function applyArrangement(arrangement: AxisArrangement) {
+    const axes = createAxes(scaleGroups, mark, arrangement).map(axis => ({
+      ...axis,
+      width:
+        AXIS_LABEL_GAP + (max(axis.ticks, ({ label }) => estimateTextWidth(label, fontSize)) ?? 0),
+    }));
+    return { arrangement, axes };
+  }
+
+  if (scaleGroups.length !== 2) {
+    return applyArrangement(scaleGroups.length < 2 ? 'shared' : 'lanes');
+  }
+  const dual = applyArrangement('dual');
+  const isTooNarrow = chartWidth - sum(dual.axes, axis => axis.width) < MIN_DUAL_PLOT_WIDTH;
+  // Grouped bars need one baseline, which two axes have only when both start at zero.
+  const hasNegativeBars = isBarMark(mark) && dual.axes.some(axis => axis.ticks[0]?.value !== 0);
+  return isTooNarrow || hasNegativeBars ? applyArrangement('lanes') : dual;
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipGroup } from '../../components/controls/Chip';
+import { useCatalog } from '../../context/catalog';
+import { useProGate } from '../../context/proGate';
+import type { ChartType } from '../../types';
+
+export function isProChartType(chartType: ChartType): chartType is 'bar' | 'timeOfDay' {
+  return chartType === 'bar' || chartType === 'timeOfDay';
+}
+
+interface ChartTypeChipsProps {
+  chartTypes: readonly ChartType[];
+  value: ChartType;
+  onChange(chartType: ChartType): void;
+}
+
+/** Selects a chart type. For a free user the Pro types show a lock and open the Upgrade sheet. */
+export function ChartTypeChips({ chartTypes, value, onChange }: ChartTypeChipsProps) {
+  const { t } = useTranslation();
+  const { isPro } = useCatalog();
+  const { requirePro } = useProGate();
+  return (
+    <ChipGroup role="radiogroup" label={t('chart.typeLabel')}>
+      {chartTypes.map(chartType => (
+        <Chip
+          key={chartType}
+          role="radio"
+          label={t(`chart.types.${chartType}`)}
+          isSelected={chartType === value}
+          isLocked={!isPro && isProChartType(chartType)}
+          onPress={() =>
+            isProChartType(chartType)
+              ? requirePro(chartType, () => onChange(chartType))
+              : onChange(chartType)
+          }
+        />
+      ))}
+    </ChipGroup>
+  );
+}
