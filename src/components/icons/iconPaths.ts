@@ -28,6 +28,7 @@ export const ICON_PATHS = {
   dragHandle: 'M5 9h14M5 15h14',
   edit: 'M4 20l1-4.5L16 4.5 19.5 8l-11 11z',
   group: 'M3.5 5.5h6l2 2.5h9v11h-17z',
+  hash: 'M5 9h15M4 15h15M10.5 4L8 20M16 4l-2.5 16',
   info: `${RING}M12 11v5.5M12 7.5v.1`,
   insight: 'M11 4l2 6 6 2-6 2-2 6-2-6-6-2 6-2zM19 3.5v3M17.5 5h3',
   lineChart: 'M4 4v16h16M8 15l3.5-4.5 3 2.5L19 7',
