@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Category, type CategoryKind, saveCategory } from '../../actions/categories';
+import { Button, IconButton } from '../../components/controls/Button';
+import { ColorPicker } from '../../components/controls/ColorPicker';
+import { TextField } from '../../components/controls/TextField';
+import { ErrorText } from '../../components/ErrorText';
+import { Sheet } from '../../components/sheets/Sheet';
+import { useCatalog } from '../../context/catalog';
+import { useSubmission } from '../../context/useSubmission';
+import { getPresetColor } from '../../domain/colors';
+
+interface CategorySheetProps {
+  kind: CategoryKind;
+  /** Omitted for a new group or tag. */
+  category?: Category;
+  onSaved?(category: Category): void;
+  onDelete?(): void;
+  /** Also called after `onSaved`. */
+  onClose(): void;
+}
+
+/** Creates or edits a group or a tag. Render it in a `SheetPortal`. */
+export function CategorySheet({ kind, category, onSaved, onDelete, onClose }: CategorySheetProps) {
+  const { t } = useTranslation();
+  const categoryCount = useCatalog()[`${kind}s`].length;
+  const { submit, getError, clearError } = useSubmission();
+  const [name, setName] = useState(category?.name ?? '');
+  const [color, setColor] = useState(category?.color ?? getPresetColor(categoryCount));
+
+  function submitForm(): void {
+    submit(async context => {
+      const savedCategory = await saveCategory(context, kind, { id: category?.id, name, color });
+      onSaved?.(savedCategory);
+      onClose();
+    });
+  }
+
+  const footer = (
+    <>
+      <ErrorText message={getError()} />
+      <Button label={t('common.save')} onPress={submitForm} />
+    </>
+  );
+  const deleteButton = onDelete && (
+    <IconButton
+      icon="trash"
+      tone="danger"
+      isPlain
+      label={t(`organize.${kind}.delete`)}
+      onPress={onDelete}
+    />
+  );
+  return (
+    <Sheet
+      title={t(`organize.${kind}.${category ? 'edit' : 'new'}`)}
+      actions={deleteButton}
+      footer={footer}
+      onClose={onClose}
+    >
+      <TextField
+        autoFocus={!category}
+        autoCapitalize={kind === 'tag' ? 'none' : 'sentences'}
+        enterKeyHint="done"
+        label={t('organize.name')}
+        placeholder={t(`organize.${kind}.placeholder`)}
+        value={name}
+        error={getError('name')}
+        onChangeText={text => {
+          setName(text);
+          clearError();
+        }}
+        onSubmitEditing={submitForm}
+      />
+      <ColorPicker color={color} onChange={setColor} />
+    </Sheet>
+  );
+}
