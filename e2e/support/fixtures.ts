@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 import type { Seed } from '../../dev/seed';
+import { installClock } from './clock';
 
 export { expect };
 
@@ -43,7 +44,7 @@ export const test = base.extend<{
   /** Opens the dev entry as a fresh install that holds the seed in `options`. */
   openApp: async ({ page }, provide) => {
     await provide(async ({ path = '/', now = '2027-01-21T14:30:00+01:00', ...data } = {}) => {
-      await page.clock.install({ time: new Date(now) });
+      await installClock(page, now);
       await page.addInitScript(initialData => {
         // Only the first load is seeded, so that a reload shows what the app stored.
         if (!sessionStorage.getItem('isSeeded')) {
