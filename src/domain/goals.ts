@@ -5,6 +5,7 @@ import { convertToFraction, roundHalfAwayFromZero } from './decimal';
 import { TYPE_CAPABILITIES } from './parameterTypes';
 import { addPeriods, containsDay, getPeriodRange } from './periods';
 import { parseIsoDate } from './time';
+import { ValidationError } from './validation';
 
 export const GOAL_STATUSES = ['running', 'upcoming', 'paused', 'ended'] as const;
 export type GoalStatus = (typeof GOAL_STATUSES)[number];
@@ -21,13 +22,25 @@ export interface GoalProgress extends Bucket {
   ratio: number;
 }
 
-export interface GoalCalendar {
+interface GoalCalendar {
   today: DayNumber;
   weekStart: Weekday;
 }
 
 export function canHaveGoal(parameter: Parameter): boolean {
   return TYPE_CAPABILITIES[parameter.type].isNumeric && !parameter.archived;
+}
+
+export function validateGoal(goal: Goal, parameter: Parameter): void {
+  if (!canHaveGoal(parameter)) {
+    throw new ValidationError({ code: 'goalUnsupported' });
+  }
+  if (goal.comparison === 'atLeast' && goal.target <= 0) {
+    throw new ValidationError({ code: 'targetNotPositive' }, 'value');
+  }
+  if (goal.endDate !== null && goal.endDate < goal.startDate) {
+    throw new ValidationError({ code: 'endBeforeStart' }, 'endDate');
+  }
 }
 
 export function getGoalStatus(goal: Goal, today: DayNumber): GoalStatus {

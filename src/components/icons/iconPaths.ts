@@ -35,6 +35,7 @@ export const ICON_PATHS = {
   list: 'M9 6.5h11M9 12h11M9 17.5h11M4.5 6.5h.1M4.5 12h.1M4.5 17.5h.1',
   lock: 'M5.5 11h13v9h-13zM8.5 11V7.5a3.5 3.5 0 0 1 7 0V11',
   minus: 'M5 12h14',
+  pause: 'M9 6v12M15 6v12',
   phone: 'M8.5 3h7a2 2 0 0 1 2 2v14a2 2 0 0 1-2 2h-7a2 2 0 0 1-2-2V5a2 2 0 0 1 2-2zM11 17.5h2',
   pieChart: `${RING}M12 3v9l7 5.5`,
   plus: 'M12 5v14M5 12h14',

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type GoalHistory, loadGoalHistories } from '../../actions/goalProgress';
@@ -10,6 +9,7 @@ import { IconBadge } from '../../components/icons/IconBadge';
 import { ListRow, RowCard } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { QueryView } from '../../components/QueryView';
+import { SheetPortal } from '../../components/sheets/SheetPortal';
 import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
 import { useProGate } from '../../context/proGate';
@@ -19,6 +19,8 @@ import { joinCaption, joinValue } from '../../i18n/valueFormat';
 import type { SqlExecutor } from '../../services/sql';
 import { SPACE } from '../../theme';
 import type { Parameter } from '../../types';
+import { GoalCard } from './goals/GoalCard';
+import { GoalEditorSheet, type GoalEditorSubject } from './goals/GoalEditorSheet';
 import { RecentPeriods } from './goals/RecentPeriods';
 import { useOutcomeColor } from './goals/useOutcomeColor';
 
@@ -73,9 +75,9 @@ function RunningGoalCard({ history, progress, onEdit }: RunningGoalCardProps) {
 
 function ParameterGoals({ parameter }: { parameter: Parameter }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const catalog = useCatalog();
   const { requirePro } = useProGate();
+  const [editorSubject, setEditorSubject] = useState<GoalEditorSubject | null>(null);
   const query = useLiveQuery(
     useCallback(
       (db: SqlExecutor) => loadGoalHistories(db, catalog, parameter.id),
@@ -89,34 +91,42 @@ function ParameterGoals({ parameter }: { parameter: Parameter }) {
         subtitle={t('goals.setGoalHint')}
         leading={<IconBadge name="target" />}
         isLocked={!catalog.isPro}
-        onPress={() =>
-          requirePro('goals', () => navigation.navigate('Goals', { parameterId: parameter.id }))
-        }
+        onPress={() => requirePro('goals', () => setEditorSubject({ parameter }))}
       />
     </RowCard>
   );
 
-  function renderGoals(histories: GoalHistory[]) {
-    const cards = histories.flatMap(history => {
-      const progress = history.recentPeriods.at(-1);
-      return history.status === 'running' && progress ? (
-        <RunningGoalCard
-          key={history.goal.id}
-          history={history}
-          progress={progress}
-          onEdit={() => navigation.navigate('Goals')}
-        />
-      ) : (
-        []
-      );
-    });
-    return cards.length > 0 ? cards : newGoalRow;
+  function renderGoal(history: GoalHistory) {
+    const progress = history.recentPeriods.at(-1);
+    const cardProps = { history, onEdit: () => setEditorSubject(history) };
+    return progress ? (
+      <RunningGoalCard key={history.goal.id} {...cardProps} progress={progress} />
+    ) : (
+      <GoalCard key={history.goal.id} {...cardProps} />
+    );
   }
 
-  return catalog.isPro ? <QueryView query={query}>{renderGoals}</QueryView> : newGoalRow;
+  function renderGoals(histories: GoalHistory[]) {
+    const currentHistories = histories.filter(({ status }) => status !== 'ended');
+    return currentHistories.length > 0 ? currentHistories.map(renderGoal) : newGoalRow;
+  }
+
+  if (!catalog.isPro) {
+    return newGoalRow;
+  }
+  return (
+    <>
+      <QueryView query={query}>{renderGoals}</QueryView>
+      {editorSubject && (
+        <SheetPortal>
+          <GoalEditorSheet subject={editorSubject} onClose={() => setEditorSubject(null)} />
+        </SheetPortal>
+      )}
+    </>
+  );
 }
 
-/** The running goals of a parameter, or a row that sets one. Empty where no goal is possible. */
+/** The goals of a parameter, or a row that sets one. Empty where no goal is possible. */
 export function GoalPanel({ parameter }: { parameter: Parameter }) {
   return canHaveGoal(parameter) ? <ParameterGoals parameter={parameter} /> : null;
 }

@@ -1,0 +1,43 @@
+import { getSettings } from '../db/settings';
+import { goalTable, parameterTable } from '../db/tables';
+import { hasProEntitlement } from '../domain/entitlement';
+import { validateGoal } from '../domain/goals';
+import { ValidationError } from '../domain/validation';
+import type { Goal } from '../types';
+import type { ActionContext, Undo } from './actionContext';
+import { createId } from './createId';
+import { requireRecord } from './requireRecord';
+
+type GoalDraft = Omit<Goal, 'id' | 'updatedAt'>;
+
+/** Creates a goal, or replaces the one with `goalId`. */
+export function saveGoal(
+  { store, services }: ActionContext,
+  draft: GoalDraft,
+  goalId?: string,
+): Promise<void> {
+  const nowMs = services.clock.getNowMs();
+  return store.write(async db => {
+    if (!hasProEntitlement(await getSettings(db), nowMs)) {
+      throw new ValidationError({ code: 'proRequired' });
+    }
+    const goal = { ...draft, id: goalId ?? createId(nowMs), updatedAt: nowMs };
+    validateGoal(goal, requireRecord(await parameterTable.find(db, goal.parameterId)));
+    await goalTable.upsert(db, goal);
+  });
+}
+
+export function deleteGoal({ store, services }: ActionContext, goalId: string): Promise<Undo> {
+  function restoreGoal(goal: Goal): Promise<void> {
+    return store.write(async db => {
+      requireRecord(await parameterTable.find(db, goal.parameterId));
+      await goalTable.upsert(db, { ...goal, updatedAt: services.clock.getNowMs() });
+    });
+  }
+
+  return store.write(async db => {
+    const goal = requireRecord(await goalTable.find(db, goalId));
+    await goalTable.delete(db, goalId);
+    return () => restoreGoal(goal);
+  });
+}
