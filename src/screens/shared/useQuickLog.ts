@@ -1,9 +1,10 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ActionContext } from '../../actions/actionContext';
+import type { ActionContext, Undo } from '../../actions/actionContext';
 import { addEntries, type NewEntry } from '../../actions/entries';
 import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
+import { useServices } from '../../context/services';
 import { useShowToast } from '../../context/toast';
 import { useRunAction } from '../../context/useRunAction';
 import { type EntryTime, getDefaultEntryTime, getEntryDay } from '../../domain/entryTime';
@@ -14,31 +15,42 @@ import { useTimeContext } from './useTimeContext';
 
 type EntryInput = Omit<NewEntry, 'parameterId'> & { time: EntryTime };
 
-/** Adds one entry and, after the commit, confirms it with a haptic and a toast that offers Undo. */
-export function useLogEntry() {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
+/** Confirms committed entries with a haptic and a toast, which names any day other than today. */
+export function useLogConfirmation() {
+  const { haptics } = useServices();
+  const { formatRelativeDay } = useFormatter();
   const showToast = useShowToast();
   const { today, settings } = useCatalog();
-  const { dayStartHour } = settings;
+  return useCallback(
+    (message: string, time: EntryTime, undo: Undo) => {
+      const day = getEntryDay(time, settings.dayStartHour);
+      const dayText = day !== today && formatRelativeDay(day, today);
+      haptics?.trigger('success');
+      showToast({ message: joinCaption(message, dayText), undo });
+    },
+    [formatRelativeDay, haptics, settings.dayStartHour, showToast, today],
+  );
+}
 
+/** Adds one entry and confirms it with its stored value. */
+export function useLogEntry() {
+  const { t } = useTranslation();
+  const { formatEntryValue } = useFormatter();
+  const confirmLog = useLogConfirmation();
   return useCallback(
     async (context: ActionContext, parameter: Parameter, { time, ...input }: EntryInput) => {
       function formatConfirmation(entry: EntryValue): string {
-        const value = joinValue(formatter.formatEntryValue(parameter, entry));
+        const value = joinValue(formatEntryValue(parameter, entry));
         return isTotalParameter(parameter) && Number(entry.numValue) > 0
-          ? t('entry.addedToast', { name: parameter.name, value: `+${value}` })
+          ? t('entry.addedToast', { name: parameter.name, value })
           : t('entry.savedToast', { name: parameter.name, value });
       }
 
       const newEntry = { parameterId: parameter.id, ...input };
       const { entries, undo } = await addEntries(context, [newEntry], time);
-      const day = getEntryDay(time, dayStartHour);
-      const dayText = day !== today && formatter.formatRelativeDay(day, today);
-      context.services.haptics?.trigger('success');
-      showToast({ message: joinCaption(...entries.map(formatConfirmation), dayText), undo });
+      confirmLog(joinCaption(...entries.map(formatConfirmation)), time, undo);
     },
-    [dayStartHour, formatter, showToast, t, today],
+    [confirmLog, formatEntryValue, t],
   );
 }
 

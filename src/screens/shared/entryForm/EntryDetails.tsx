@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/controls/Button';
+import { Chip, ChipContent, ChipGroup } from '../../../components/controls/Chip';
+import { DateChip, TimeChip } from '../../../components/controls/DateTimeChips';
+import { TextField } from '../../../components/controls/TextField';
+import { ErrorText } from '../../../components/ErrorText';
+import { useCatalog } from '../../../context/catalog';
+import { useFormatter } from '../../../context/formatter';
+import { getEntryDay, moveEntryToDay, moveEntryToMinute } from '../../../domain/entryTime';
+import { getMinuteOfDay } from '../../../domain/time';
+import type { DayNumber } from '../../../types';
+import { useTimeContext } from '../useTimeContext';
+import type { EntryForm } from './useEntryForm';
+
+/** The date, time and note controls of an entry form. */
+export function EntryDetails({ form }: { form: EntryForm }) {
+  const { t } = useTranslation();
+  const { today, settings } = useCatalog();
+  const { formatRelativeDay } = useFormatter();
+  const getTimeContext = useTimeContext();
+  const [hasStoredNote] = useState(form.note !== '');
+  const [isNoteOpen, setIsNoteOpen] = useState(hasStoredNote);
+  const time = form.getTime();
+  const day = getEntryDay(time, settings.dayStartHour);
+  const hasShortcut = day === today || day === today - 1;
+  const shortcutDay = day === today ? today - 1 : today;
+
+  function changeDay(newDay: DayNumber): void {
+    form.changeTime(moveEntryToDay(time, newDay, getTimeContext()));
+  }
+
+  function changeMinute(minuteOfDay: number): void {
+    form.changeTime(moveEntryToMinute(time, minuteOfDay, getTimeContext()));
+  }
+
+  function applyShortcut(): void {
+    changeDay(shortcutDay);
+    form.focusKeypadInput();
+  }
+
+  return (
+    <>
+      <View>
+        <ChipGroup label={t('entry.details')} isScrollable>
+          <DateChip label={t('entry.date')} day={day} maxDay={today} onChange={changeDay}>
+            <ChipContent
+              icon="calendar"
+              label={formatRelativeDay(day, today)}
+              isSelected={day !== today}
+            />
+          </DateChip>
+          <TimeChip
+            label={t('entry.time')}
+            minuteOfDay={getMinuteOfDay(time)}
+            onChange={changeMinute}
+          >
+            {time.dateOnly ? <ChipContent icon="clock" label={t('entry.noTime')} /> : null}
+          </TimeChip>
+          {hasShortcut && (
+            <Button
+              label={formatRelativeDay(shortcutDay, today)}
+              variant="text"
+              onPress={applyShortcut}
+            />
+          )}
+          {!isNoteOpen && (
+            <Chip
+              icon="edit"
+              label={t('entry.note')}
+              accessibilityLabel={t('entry.addNote')}
+              onPress={() => setIsNoteOpen(true)}
+            />
+          )}
+        </ChipGroup>
+        <ErrorText message={form.getError('timestamp')} />
+      </View>
+      {isNoteOpen && (
+        <TextField
+          label={t('entry.note')}
+          multiline
+          autoFocus={!hasStoredNote}
+          value={form.note}
+          error={form.getError('note')}
+          onFocus={() => form.activateField(null)}
+          onChangeText={form.changeNote}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { useFormatter } from '../../../context/formatter';
+import { useSubmission } from '../../../context/useSubmission';
+import { type EntryTime, getDefaultEntryTime } from '../../../domain/entryTime';
+import {
+  applyKeypadKey,
+  createValueDraft,
+  type KeypadKey,
+  type ValueDraft,
+} from '../../../domain/keypad';
+import { tryParseIsoDate } from '../../../domain/time';
+import type { Entry, IsoDate, Parameter } from '../../../types';
+import { useTimeContext } from '../useTimeContext';
+
+interface EntryFormOptions {
+  /** The form has one value field for each. */
+  parameters: readonly Parameter[];
+  /** The day of new entries, as it arrives in the route; the default is today. */
+  date?: IsoDate;
+  /** The entry to edit, for a form of one parameter. */
+  storedEntry?: Entry;
+}
+
+/** The state of the Entry sheet and of the group sheet. */
+export function useEntryForm({ parameters, date = '', storedEntry }: EntryFormOptions) {
+  const { formatForInput } = useFormatter();
+  const getTimeContext = useTimeContext();
+  const submission = useSubmission();
+  const initialNote = storedEntry?.note ?? '';
+  const [drafts, setDrafts] = useState<ReadonlyMap<string, ValueDraft>>(new Map());
+  const [note, setNote] = useState(initialNote);
+  const [pickedTime, setPickedTime] = useState<EntryTime>();
+  const [activeParameterId, setActiveParameterId] = useState(parameters[0]?.id ?? null);
+  const keypadInputRef = useRef<TextInput>(null);
+  const keypadParameter = parameters.find(
+    ({ id, type }) => id === activeParameterId && type === 'number',
+  );
+
+  useEffect(() => keypadInputRef.current?.focus(), [activeParameterId]);
+
+  function getInitialText({ duration }: Parameter): string {
+    const numValue = storedEntry?.numValue ?? null;
+    return numValue === null ? (storedEntry?.textValue ?? '') : formatForInput(numValue, duration);
+  }
+
+  function getDraft(parameter: Parameter, source = drafts): ValueDraft {
+    return source.get(parameter.id) ?? createValueDraft(getInitialText(parameter));
+  }
+
+  function updateDraft(parameter: Parameter, update: (draft: ValueDraft) => ValueDraft): void {
+    setDrafts(previous =>
+      new Map(previous).set(parameter.id, update(getDraft(parameter, previous))),
+    );
+  }
+
+  const isValueChanged = (parameter: Parameter) =>
+    getDraft(parameter).text !== getInitialText(parameter);
+  const focusKeypadInput = () => keypadInputRef.current?.focus();
+
+  return {
+    ...submission,
+    parameters,
+    getDraft,
+    isValueChanged,
+    changeText(parameter: Parameter, text: string): void {
+      submission.clearError();
+      updateDraft(parameter, draft => ({ ...draft, text }));
+    },
+    changeSelection(parameter: Parameter, selection: ValueDraft['selection']): void {
+      updateDraft(parameter, draft => ({ ...draft, selection }));
+    },
+
+    /** The number field that the keypad edits; there is none while the system keyboard is in use. */
+    keypadParameter,
+    keypadInputRef,
+    focusKeypadInput,
+    activateField: setActiveParameterId,
+    pressKey(key: KeypadKey): void {
+      if (keypadParameter) {
+        submission.clearError();
+        focusKeypadInput();
+        updateDraft(keypadParameter, draft => applyKeypadKey(draft, key));
+      }
+    },
+
+    note,
+    isNoteChanged: note !== initialNote,
+    changeNote(text: string): void {
+      submission.clearError();
+      setNote(text);
+    },
+
+    pickedTime,
+    /** Until a time is picked, a new entry follows the clock. */
+    getTime: (): EntryTime =>
+      pickedTime ?? storedEntry ?? getDefaultEntryTime(tryParseIsoDate(date), getTimeContext()),
+    changeTime(time: EntryTime): void {
+      submission.clearError();
+      setPickedTime(time);
+    },
+  };
+}
+
+export type EntryForm = ReturnType<typeof useEntryForm>;
