@@ -5,11 +5,17 @@ import type { Services } from '../src/services';
 import { createBillingStandIn, type StandInStorage } from './billingStandIn';
 import { createSampleHistory } from './sampleHistory';
 import { applySeed, type Seed } from './seed';
+import { createWidgetStandIn } from './widgets/widgetStandIn';
 
 /** Adds the stand-ins to a platform's services, with the controls that the panel and tests use. */
 export function createDevTools(platformServices: Services, standInStorage?: StandInStorage) {
   const billing = createBillingStandIn(platformServices.clock, standInStorage);
-  const services: Services = { ...platformServices, billing: billing.service };
+  const widgets = createWidgetStandIn(platformServices.widgets);
+  const services: Services = {
+    ...platformServices,
+    billing: billing.service,
+    widgets: widgets.host,
+  };
 
   async function getContext(): Promise<ActionContext> {
     return { store: await openStore(services.sql), services };
@@ -22,6 +28,7 @@ export function createDevTools(platformServices: Services, standInStorage?: Stan
   return {
     services,
     billing,
+    widgets,
     getContext,
     loadSeed,
     /** Replaces all data. */

@@ -9,6 +9,7 @@ import {
   groupTable,
   parameterTable,
   tagTable,
+  widgetConfigTable,
 } from '../src/db/tables';
 import { getPresetColor } from '../src/domain/colors';
 import { TYPE_CAPABILITIES } from '../src/domain/parameterTypes';
@@ -22,6 +23,7 @@ import type {
   Settings,
   Timestamp,
   TimeZone,
+  WidgetDisplay,
 } from '../src/types';
 
 /** `time` is ISO 8601; without an offset it is in the device's zone. */
@@ -36,6 +38,7 @@ export interface SeedParameter extends Partial<Parameter> {
   /** Defaults to one card with this week's aggregate. */
   cards?: Pick<DashboardCard, 'kind' | 'period'>[];
   goals?: (Pick<Goal, 'comparison' | 'target' | 'period'> & Partial<Goal>)[];
+  widgets?: WidgetDisplay[];
 }
 
 export interface Seed {
@@ -131,6 +134,7 @@ async function insertSeedParameter(
     entries = [],
     cards = [{ kind: 'aggregate', period: 'week' }],
     goals = [],
+    widgets = [],
     ...fields
   } = seed;
   const parameter = buildParameter({ groupId: group ? createSlug(group) : null, ...fields }, index);
@@ -148,6 +152,9 @@ async function insertSeedParameter(
       ...owner,
       ...card,
     });
+  }
+  for (const display of widgets) {
+    await widgetConfigTable.upsert(db, { id: `${parameter.id}-${display}`, display, ...owner });
   }
   for (const [goalIndex, goal] of goals.entries()) {
     await goalTable.upsert(db, {

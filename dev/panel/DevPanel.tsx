@@ -1,12 +1,14 @@
 import type { DevTools } from '../devTools';
 import { BillingSection } from './BillingSection';
 import { SampleDataSection } from './SampleDataSection';
+import { WidgetSection } from './WidgetSection';
 
 export function DevPanel({ devTools }: { devTools: DevTools }) {
   return (
     <>
       <SampleDataSection devTools={devTools} />
       <BillingSection devTools={devTools} />
+      <WidgetSection devTools={devTools} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { createNumberFormatter } from './numberFormat';
 import { createValueFormatter } from './valueFormat';
 
 export function createFormatter(locale: DeviceLocale) {
-  const numbers = createNumberFormatter(locale.languageTag);
+  const numbers = createNumberFormatter(locale.languageTag, locale.numberMarks);
   return {
     ...numbers,
     ...createDateFormatter(locale, i18n.t),

@@ -5,12 +5,12 @@ import type { NumberMarks } from '../domain/numberInput';
 
 const MINUS_SIGN = '−';
 
-export function createNumberFormatter(languageTag: string) {
+export function createNumberFormatter(languageTag: string, regionMarks?: NumberMarks) {
   // Latin digits match the keypad in every locale.
   const localeFormat = new Intl.NumberFormat(languageTag, { numberingSystem: 'latn' });
   // Hermes on iOS has no formatToParts, so the marks come from a formatted sample.
   const sampleMarks = localeFormat.format(11111.1).replace(/\p{Nd}/gu, '');
-  const marks: NumberMarks = {
+  const marks: NumberMarks = regionMarks ?? {
     groupMark: sampleMarks.slice(0, -1),
     decimalMark: sampleMarks.slice(-1),
   };
@@ -22,7 +22,10 @@ export function createNumberFormatter(languageTag: string) {
     const [integerDigits, fractionDigits] = rounded.abs().toString().split('.');
     const sign = rounded.lt(0) ? MINUS_SIGN : '';
     const fractionPart = fractionDigits ? marks.decimalMark + fractionDigits : '';
-    return sign + localeFormat.format(Number(integerDigits)) + fractionPart;
+    const integerPart = localeFormat
+      .format(Number(integerDigits))
+      .replace(/\P{Nd}/gu, marks.groupMark);
+    return sign + integerPart + fractionPart;
   }
 
   /** Formats a number, or seconds as `h:mm` or `h:mm:ss`. */

@@ -1,3 +1,4 @@
+import type { NumberMarks } from '../domain/numberInput';
 import type { TimeZone } from '../types';
 
 export interface Clock extends TimeZone {
@@ -8,8 +9,9 @@ export interface Clock extends TimeZone {
 export interface DeviceLocale {
   /** A BCP 47 tag such as `en-GB`. */
   languageTag: string;
-
   uses24HourClock: boolean;
+  /** The separators of the region setting, which may differ from those of `languageTag`. */
+  numberMarks?: NumberMarks;
 }
 
 /** UI state that is not part of the data model and is not exported. */

@@ -8,3 +8,4 @@ export * from './settings';
 export * from './summary';
 export * from './time';
 export * from './widgetConfig';
+export * from './widgetSnapshot';

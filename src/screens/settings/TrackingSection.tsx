@@ -5,12 +5,14 @@ import { ListRow, RowCard } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useCatalog } from '../../context/catalog';
 import { useProGate } from '../../context/proGate';
+import { useServices } from '../../context/services';
 
 export function TrackingSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isPro } = useCatalog();
   const { requirePro } = useProGate();
+  const { widgets } = useServices();
   return (
     <Section title={t('settings.sections.tracking')}>
       <RowCard>
@@ -35,6 +37,14 @@ export function TrackingSection() {
           isLocked={!isPro}
           onPress={() => requirePro('goals', () => navigation.navigate('Goals'))}
         />
+        {widgets && (
+          <ListRow
+            title={t('screens.Widgets')}
+            leading={<IconBadge name="widget" />}
+            isLocked={!isPro}
+            onPress={() => requirePro('widgets', () => navigation.navigate('Widgets'))}
+          />
+        )}
       </RowCard>
     </Section>
   );
