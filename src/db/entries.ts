@@ -37,20 +37,30 @@ export async function findEntry(db: SqlExecutor, entryId: string): Promise<Entry
   return entry ?? null;
 }
 
+interface EntryListOptions {
+  range?: DayRange;
+  limit: number;
+  before?: EntryCursor;
+  /** The number of matching entries to skip. */
+  offset?: number;
+}
+
 /** Up to `limit` entries of one parameter, newest first, that are older than `before`. */
 export function listEntries(
   db: SqlExecutor,
   parameterId: string,
-  { range = ALL_DAYS, limit, before }: { range?: DayRange; limit: number; before?: EntryCursor },
+  { range = ALL_DAYS, limit, before, offset = 0 }: EntryListOptions,
 ): Promise<Entry[]> {
   const cursor = before ?? { instantMs: (range.endDay + MAX_DAY_SHIFT) * MS_PER_DAY, sequence: 0 };
   const minInstantMs = (range.startDay - MAX_DAY_SHIFT) * MS_PER_DAY;
+  // An instant well inside the range needs no `day`, so skipped entries are read from the index alone.
   return selectEntries(
     db,
     `FROM parameters p CROSS JOIN entries e INDEXED BY entriesByInstant USING (parameterKey)
      WHERE p.id = ?1 AND e.instantMs BETWEEN ?2 AND ?3 AND (e.instantMs < ?3 OR e.sequence < ?4)
-       AND e.day BETWEEN ?5 AND ?6
-     ORDER BY e.instantMs DESC, e.sequence DESC LIMIT ?7`,
+       AND (e.instantMs / ${MS_PER_DAY} BETWEEN ?5 + ${MAX_DAY_SHIFT} AND ?6 - ${MAX_DAY_SHIFT}
+         OR e.day BETWEEN ?5 AND ?6)
+     ORDER BY e.instantMs DESC, e.sequence DESC LIMIT ?7 OFFSET ?8`,
     [
       parameterId,
       minInstantMs,
@@ -59,6 +69,7 @@ export function listEntries(
       range.startDay,
       range.endDay,
       limit,
+      offset,
     ],
   );
 }
