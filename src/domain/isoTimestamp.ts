@@ -1,4 +1,5 @@
 import type { DayNumber, IsoDate, Timestamp } from '../types';
+import { memoize } from './memoize';
 import {
   formatIsoDate,
   getWallClockMs,
@@ -11,24 +12,8 @@ import {
 const ISO_TIMESTAMP =
   /^(\d{4}-\d\d-\d\d)[T ]([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,3})\d*)?)?(?:Z|([+-])([01]\d)(?::?([0-5]\d))?)$/i;
 const TWO_DIGITS = Array.from({ length: 100 }, (_, index) => String(index).padStart(2, '0'));
-const MAX_CACHE_SIZE = 10_000;
 
-/** A file has up to millions of timestamps on a few thousand dates, and `Date` is slow. */
-function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const cache = new Map<Key, Value>();
-  return key => {
-    let value = cache.get(key);
-    if (value === undefined) {
-      if (cache.size === MAX_CACHE_SIZE) {
-        cache.clear();
-      }
-      value = compute(key);
-      cache.set(key, value);
-    }
-    return value;
-  };
-}
-
+// A file has up to millions of timestamps on a few thousand dates, and `Date` is slow.
 const formatDate = memoize<DayNumber, IsoDate>(formatIsoDate);
 const tryParseDate = memoize(tryParseIsoDate);
 

@@ -11,7 +11,7 @@ import { TYPE_CAPABILITIES } from './parameterTypes';
 import { getNameKey, TEXT_LIMITS } from './text';
 import { validateName, validateOptionalText, ValidationError } from './validation';
 
-const MAX_UNIT_LENGTH = 20;
+export const MAX_UNIT_LENGTH = 20;
 
 /** The fields of a parameter that the user sets. */
 export type ParameterDraft = Omit<

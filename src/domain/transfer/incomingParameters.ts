@@ -6,7 +6,7 @@ import type { ImportResult } from './importResult';
 type Admission = Pick<ImportResult, 'archivedNames' | 'renames'> & { parameters: Parameter[] };
 
 /** The first of "Weight (2)", "Weight (3)" … whose key is not in `takenKeys`. */
-function addNameSuffix(name: string, takenKeys: ReadonlySet<string>): string {
+export function addNameSuffix(name: string, takenKeys: ReadonlySet<string>): string {
   for (let number = 2; ; number++) {
     const suffix = ` (${number})`;
     const stem = truncateText(name, TEXT_LIMITS.parameterName - suffix.length).trimEnd();
