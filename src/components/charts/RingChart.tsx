@@ -26,6 +26,8 @@ interface RingChartProps {
   legendPosition?: LegendPosition;
   maxDiameter?: number;
   emptyMessage?: string;
+  /** Slices cannot be selected, so the chart can be the content of a button. */
+  isStatic?: boolean;
 }
 
 /** The distribution of a parameter's values. The centre counts all entries, or the selected slice. */
@@ -35,6 +37,7 @@ export function RingChart({
   legendPosition = 'right',
   maxDiameter = 160,
   emptyMessage,
+  isStatic,
 }: RingChartProps) {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -108,13 +111,15 @@ export function RingChart({
               </AppText>
             </View>
           </View>
-          <ChartCursor
-            cursor={cursor}
-            valueText={selectedSlice && describeSlice(selectedSlice)}
-            findIndex={({ x, y }) =>
-              findSliceIndex(slices, { x: x - diameter / 2, y: y - diameter / 2 })
-            }
-          />
+          {!isStatic && (
+            <ChartCursor
+              cursor={cursor}
+              valueText={selectedSlice && describeSlice(selectedSlice)}
+              findIndex={({ x, y }) =>
+                findSliceIndex(slices, { x: x - diameter / 2, y: y - diameter / 2 })
+              }
+            />
+          )}
         </View>
       </View>
     </ChartFrame>

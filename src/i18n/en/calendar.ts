@@ -1,1 +1,22 @@
-export const calendar = {};
+export const calendar = {
+  chooseMonth: 'Go to a month',
+  chooseMonthLabel: '{{month}}, go to another month',
+  yearsWithEntries: 'Years with entries',
+  goToToday: 'Go to today',
+  filter: 'Show',
+  moreFilters: 'More',
+  groupLabel: '{{name}} group',
+  overflow: '+{{count}}',
+  times: '{{countText}}×',
+  todayLabel: 'Today, {{date}}',
+  moreParameters: '{{names}} and {{count}} more',
+  nothingLogged: 'Nothing logged',
+  daysLogged_one: '{{count}} day logged',
+  daysLogged_other: '{{count}} days logged',
+  scaleLabel: 'Shaded from {{lowest}} to {{highest}}',
+  addEntry: 'Add an entry',
+  addEntryLabel: 'Add an entry on {{date}}',
+  emptyDayHint: 'Tap Add to log something for this day.',
+  futureDayHint: 'This day is still to come.',
+  createParameter: 'Create your first parameter',
+};

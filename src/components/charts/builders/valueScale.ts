@@ -6,7 +6,7 @@ import type { Aggregation, Parameter } from '../../../types';
 import type { ValueScale } from '../geometry/types';
 
 // Hermes on iOS has no compact notation.
-const MAGNITUDES = [
+export const MAGNITUDES = [
   { name: 'trillion', divisor: 1e12, minValue: 1e12 },
   { name: 'billion', divisor: 1e9, minValue: 1e9 },
   { name: 'million', divisor: 1e6, minValue: 1e6 },
