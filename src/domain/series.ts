@@ -1,4 +1,4 @@
-import { Fraction } from 'fraction.js';
+import type { Fraction } from 'fraction.js';
 import type { Aggregation, Bucket, DayRange, DaySummary, HourlyMetric, Period } from '../types';
 import { getAggregate } from './aggregation';
 import { unscaleToFraction } from './decimal';
@@ -64,16 +64,6 @@ export function listHourPoints(hours: readonly HourTotal[], metric: HourlyMetric
     end: hour + 1,
     value: metric === 'count' ? count : unscaleToFraction(scaledSum).div(count),
   }));
-}
-
-/** The mean of the daily values of `days`, each day with equal weight; `null` without days. */
-export function getDailyMean(
-  days: readonly DaySummary[],
-  aggregation: Aggregation,
-): Fraction | null {
-  const values = days.flatMap(day => getAggregate(day, aggregation) ?? []);
-  const total = values.reduce((sum, value) => sum.add(value), new Fraction(0));
-  return values.length === 0 ? null : total.div(values.length);
 }
 
 /**

@@ -1,0 +1,103 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { loadExtendedStatistics, type ParameterDetail } from '../../actions/parameterDetail';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { estimateTextWidth } from '../../components/charts/geometry/labels';
+import { useMeasuredWidth } from '../../components/charts/useMeasuredWidth';
+import { LoadFailure } from '../../components/QueryView';
+import { ValueText } from '../../components/ValueText';
+import { useCatalog } from '../../context/catalog';
+import { useFormatter } from '../../context/formatter';
+import { createThemedStyles } from '../../context/theme';
+import { useLiveQuery } from '../../context/useLiveQuery';
+import { joinValue } from '../../i18n/valueFormat';
+import type { SqlExecutor } from '../../services/sql';
+import { SPACE, TEXT_STYLES } from '../../theme';
+import { listFurtherStatistics, listMainStatistics, type StatisticItem } from './statisticItems';
+
+const MAX_COLUMN_COUNT = 3;
+// The width of the longest word of a label at the default text size.
+const MIN_CELL_WIDTH = 76;
+const GRID_STYLES = {
+  main: { labelVariant: 'overline', valueVariant: 'heading' },
+  further: { labelVariant: 'caption', valueVariant: 'bodyBold' },
+} as const;
+
+interface StatisticGridProps {
+  items: readonly StatisticItem[];
+  kind: keyof typeof GRID_STYLES;
+}
+
+/** Has fewer columns when its longest value needs the room. */
+function StatisticGrid({ items, kind }: StatisticGridProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [width, updateWidth] = useMeasuredWidth();
+  const { labelVariant, valueVariant } = GRID_STYLES[kind];
+  const valueWidths = items.map(({ value }) =>
+    estimateTextWidth(value.text, TEXT_STYLES[valueVariant].fontSize),
+  );
+  const cellWidth = Math.max(MIN_CELL_WIDTH, ...valueWidths) * useWindowDimensions().fontScale;
+  const fittingCount = width === 0 ? MAX_COLUMN_COUNT : Math.floor(width / cellWidth);
+  const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
+  return (
+    <View onLayout={updateWidth} style={styles.grid}>
+      {items.map(({ label, value }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={t('common.labelledValue', { label, value: joinValue(value) })}
+          style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}
+        >
+          <AppText variant={labelVariant} tone="quiet">
+            {label}
+          </AppText>
+          <ValueText value={value} variant={valueVariant} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function StatisticsCard({ detail }: { detail: ParameterDetail }) {
+  const { parameter, range } = detail;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { today } = useCatalog();
+  const query = useLiveQuery(
+    useCallback(
+      (db: SqlExecutor) => loadExtendedStatistics(db, parameter, range, today),
+      [parameter, range, today],
+    ),
+  );
+  const furtherItems = listFurtherStatistics(detail, query.data, today, formatter);
+  return (
+    <Card role="region" aria-label={t('detail.statistics.label')}>
+      <StatisticGrid kind="main" items={listMainStatistics(detail, formatter)} />
+      {furtherItems.length > 0 && (
+        <View style={styles.further}>
+          {query.hasFailed ? (
+            <LoadFailure onRetry={query.retry} />
+          ) : (
+            <StatisticGrid kind="further" items={furtherItems} />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md },
+  cell: { paddingRight: SPACE.xs },
+  further: {
+    marginTop: SPACE.md,
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+  },
+}));

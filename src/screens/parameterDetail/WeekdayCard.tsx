@@ -1,0 +1,87 @@
+import { greatest, least } from 'd3-array';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { ParameterDetail } from '../../actions/parameterDetail';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { createWeekdayAxis } from '../../components/charts/builders/axes';
+import type { ChartContext } from '../../components/charts/builders/chartContext';
+import { createSeries } from '../../components/charts/builders/chartSpec';
+import type { ChartSpec } from '../../components/charts/geometry/types';
+import { SeriesChart } from '../../components/charts/SeriesChart';
+import { useChartContext } from '../../components/charts/useChartContext';
+import { getNumericAggregation } from '../../domain/aggregation';
+import { listWeekdayPoints } from '../../domain/periodStatistics';
+import { i18n } from '../../i18n';
+import { joinCaption } from '../../i18n/valueFormat';
+import { SPACE } from '../../theme';
+import type { DaySummary, Parameter } from '../../types';
+
+// With fewer days, the pattern would only repeat the chart above it.
+const MIN_LOGGED_DAYS = 8;
+const CHART_HEIGHT = 124;
+
+function buildWeekdayPattern(
+  parameter: Parameter,
+  days: readonly DaySummary[],
+  context: ChartContext,
+) {
+  const { t } = i18n;
+  const aggregation = parameter.type === 'boolean' ? 'avg' : getNumericAggregation(parameter);
+  const points = listWeekdayPoints(days, aggregation, context.weekStart);
+  const shownAggregation = aggregation === 'count' ? 'count' : 'avg';
+  // A mean of daily rating totals is a plain number, not a rating.
+  const type = aggregation === 'sum' ? 'number' : parameter.type;
+  const series = createSeries({ ...parameter, type }, shownAggregation, points, context.formatter);
+  const xAxis = createWeekdayAxis(context);
+  // Bars start at zero, which would hide the differences of a measurement such as weight.
+  const isMeasurement = type === 'number' && aggregation !== 'sum' && aggregation !== 'count';
+  const spec: ChartSpec = { mark: isMeasurement ? 'line' : 'bar', xAxis, series: [series] };
+
+  const [highest, lowest] = [
+    greatest(points, point => Number(point.value)),
+    least(points, point => Number(point.value)),
+  ].map(
+    point =>
+      point &&
+      t('detail.weekdays.reading', {
+        weekday: xAxis.formatInterval(point),
+        value: series.scale.formatValue(point.value),
+      }),
+  );
+  return {
+    spec,
+    method:
+      aggregation === shownAggregation
+        ? context.formatter.formatAggregationName(parameter, aggregation)
+        : t('detail.weekdays.dailyMean'),
+    caption: highest === lowest ? null : t('detail.weekdays.extremes', { highest, lowest }),
+  };
+}
+
+export function WeekdayCard({ detail: { parameter, days } }: { detail: ParameterDetail }) {
+  const { t } = useTranslation();
+  const context = useChartContext();
+  const pattern = useMemo(
+    () => (days.length < MIN_LOGGED_DAYS ? null : buildWeekdayPattern(parameter, days, context)),
+    [parameter, days, context],
+  );
+  return (
+    pattern && (
+      <Card style={styles.card}>
+        <AppText role="heading" aria-level={2} variant="overline" tone="quiet">
+          {joinCaption(t('detail.weekdays.title'), pattern.method)}
+        </AppText>
+        <SeriesChart spec={pattern.spec} height={CHART_HEIGHT} legendPosition="hidden" />
+        {pattern.caption ? (
+          <AppText variant="caption" tone="normal">
+            {pattern.caption}
+          </AppText>
+        ) : null}
+      </Card>
+    )
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACE.xs } });
