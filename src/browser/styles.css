@@ -39,6 +39,8 @@ body,
   outline-offset: -2px;
 }
 
+/* A keypad field shows its focus with its caret and its enclosing box. */
+input[inputmode='none']:focus-visible,
 [role='dialog']:focus-visible {
   outline: none;
 }

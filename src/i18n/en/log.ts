@@ -1,1 +1,37 @@
-export const log = {};
+export const log = {
+  progress: '{{loggedCount}} of {{totalCount}} logged',
+  shortProgress: '{{loggedCount}} of {{totalCount}}',
+  day: 'Day',
+  pastDay: 'Logging for {{day}}',
+  backToToday: 'Back to today',
+  filter: 'Filter by group and tag',
+  search: 'Search parameters',
+  logGroup: 'Log all',
+  logGroupLabel: 'Log all of {{name}}',
+  row: {
+    add: 'Add {{name}} entry',
+    enter: 'Enter {{name}}',
+    enterNumber: 'Enter',
+    enterText: 'Write',
+    otherValue: 'Other',
+    otherValueLabel: 'Other {{name}} value',
+    logged: '{{name}} is logged, {{entryCount}}. Edit',
+    notLogged: 'Not logged yet',
+    lastTime: 'last at {{time}}',
+    valueAtTime: '{{value}} at {{time}}',
+  },
+  dayEntries: {
+    hint: 'Tap an entry to correct it',
+    showAll: 'Show all {{entryCount}}',
+  },
+  empty: {
+    title: 'Nothing to log yet',
+    message: 'A parameter is anything you want to track, such as weight, water, sleep or mood.',
+    action: 'Create a parameter',
+  },
+  noMatch: {
+    title: 'No parameter matches',
+    message: 'Try another name, or fewer groups and tags.',
+    action: 'Show all parameters',
+  },
+};

@@ -23,7 +23,7 @@ interface NumberBoxProps {
 export function NumberBox({ form, parameter, onSubmit }: NumberBoxProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatForInput } = useFormatter();
+  const { formatNumber } = useFormatter();
   const { text } = form.getDraft(parameter);
   const hint = useNumberHint(parameter, text);
   const error = form.getError('value');
@@ -43,7 +43,7 @@ export function NumberBox({ form, parameter, onSubmit }: NumberBoxProps) {
         {/* An invisible copy of the centred text positions the placeholder and the unit. */}
         <View aria-hidden style={styles.overlay}>
           <AppText {...digitProps} tone="quiet" style={[digitStyle, styles.placeholder]}>
-            {text === '' ? formatForInput(0, parameter.duration) : null}
+            {text === '' ? formatNumber(0) : null}
           </AppText>
           <AppText {...digitProps} numberOfLines={1} style={[digitStyle, styles.textCopy]}>
             {text}

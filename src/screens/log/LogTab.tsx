@@ -1,12 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadingSkeleton } from '../../components/QueryView';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { loadDayLog } from '../../actions/dayLog';
+import { Button, IconButton } from '../../components/controls/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadFailure, LoadingSkeleton } from '../../components/QueryView';
 import { TabScreen } from '../../components/Screen';
+import { useCatalog } from '../../context/catalog';
+import { useLayout } from '../../context/layout';
+import { useProGate } from '../../context/proGate';
+import { useLiveQuery } from '../../context/useLiveQuery';
+import type { SqlExecutor } from '../../services/sql';
+import { SPACE } from '../../theme';
+import type { DayNumber } from '../../types';
+import { DaySwitcher, PastDayBanner } from './DaySwitcher';
+import { LogFilterBar } from './LogFilterBar';
+import { LogList } from './LogList';
+import { useLogFilter } from './useLogFilter';
+
+const MIN_FULL_SUBTITLE_WIDTH = 360;
+
+/** A selection expires when the day ends, so that a morning never starts on a past day. */
+function useSelectedDay(today: DayNumber): [DayNumber, (day: DayNumber) => void] {
+  const [selection, setSelection] = useState({ day: today, selectedOn: today });
+  return [
+    selection.selectedOn === today ? selection.day : today,
+    day => setSelection({ day, selectedOn: today }),
+  ];
+}
 
 export function LogTab() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { activeParameters, today } = useCatalog();
+  const { requireParameterSlots } = useProGate();
+  const filterState = useLogFilter();
+  const { parameters } = filterState;
+  const [day, selectDay] = useSelectedDay(today);
+  const { data, hasFailed, retry } = useLiveQuery(
+    useCallback(
+      async (db: SqlExecutor) => ({ day, dayLog: await loadDayLog(db, activeParameters, day) }),
+      [activeParameters, day],
+    ),
+  );
+  const isNarrow = useLayout().width < MIN_FULL_SUBTITLE_WIDTH;
+  const hasParameters = activeParameters.length > 0;
+  const isListReady = data && !hasFailed && filterState.isLoaded && parameters.length > 0;
+  const progress = {
+    loggedCount: parameters.filter(({ id }) => data?.dayLog[id]?.summary).length,
+    totalCount: parameters.length,
+  };
+
+  function createParameter(): void {
+    requireParameterSlots(1, () => navigation.navigate('ParameterCreate'));
+  }
+
+  function renderPlaceholder() {
+    if (parameters.length > 0) {
+      return hasFailed ? <LoadFailure onRetry={retry} /> : <LoadingSkeleton />;
+    }
+    const state = hasParameters ? 'noMatch' : 'empty';
+    return (
+      <EmptyState
+        icon={hasParameters ? 'search' : 'plusCircle'}
+        title={t(`log.${state}.title`)}
+        message={t(`log.${state}.message`)}
+      >
+        <Button
+          label={t(`log.${state}.action`)}
+          onPress={hasParameters ? filterState.clearFilter : createParameter}
+        />
+      </EmptyState>
+    );
+  }
+
   return (
-    <TabScreen title={t('screens.Log')}>
-      <LoadingSkeleton />
+    <TabScreen
+      title={t('screens.Log')}
+      subtitle={
+        hasParameters ? t(isNarrow ? 'log.shortProgress' : 'log.progress', progress) : undefined
+      }
+      width="panes"
+      isScrollable={false}
+      actions={
+        <>
+          {hasParameters && <DaySwitcher day={day} onChange={selectDay} />}
+          <IconButton icon="plus" label={t('screens.ParameterCreate')} onPress={createParameter} />
+        </>
+      }
+    >
+      <View style={styles.toolbar}>
+        {day !== today && <PastDayBanner day={day} onChange={selectDay} />}
+        <LogFilterBar state={filterState} />
+      </View>
+      {isListReady ? (
+        <LogList parameters={parameters} day={data.day} dayLog={data.dayLog} />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
+          {renderPlaceholder()}
+        </ScrollView>
+      )}
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
+  placeholder: { flexGrow: 1, paddingHorizontal: SPACE.lg },
+});

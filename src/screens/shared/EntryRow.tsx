@@ -11,8 +11,8 @@ import type { Entry, Parameter } from '../../types';
 interface EntryRowProps {
   entry: Entry;
   parameter: Parameter;
-  /** What distinguishes the rows of the list: their day, their parameter, or both. */
-  labelledBy: 'day' | 'parameter' | 'both';
+  /** What distinguishes the rows of the list: their day, their parameter, both, or only their time. */
+  labelledBy: 'day' | 'parameter' | 'both' | 'time';
 }
 
 /** An entry in a list; it opens the Entry sheet. */
@@ -21,6 +21,9 @@ export function EntryRow({ entry, parameter, labelledBy }: EntryRowProps) {
   const { today } = useCatalog();
   const formatter = useFormatter();
   const dayText = formatter.formatRelativeDay(entry.day, today);
+  const timeText = formatter.formatEntryTime(entry);
+  const hasParameterTitle = labelledBy === 'parameter' || labelledBy === 'both';
+  const dateTimeTitle = (labelledBy === 'time' && timeText) || dayText;
   // Free text is too long for the value column, so it goes below the title.
   const isFreeText = parameter.type === 'text';
   const valueColumn = (
@@ -30,14 +33,14 @@ export function EntryRow({ entry, parameter, labelledBy }: EntryRowProps) {
   );
   return (
     <ListRow
-      title={labelledBy === 'day' ? dayText : parameter.name}
+      title={hasParameterTitle ? parameter.name : dateTimeTitle}
       subtitle={joinCaption(
         labelledBy === 'both' && dayText,
-        formatter.formatEntryTime(entry),
+        labelledBy !== 'time' && timeText,
         isFreeText && entry.textValue,
         entry.note,
       )}
-      leading={labelledBy !== 'day' && <ColorDot color={parameter.color} />}
+      leading={hasParameterTitle && <ColorDot color={parameter.color} />}
       trailing={isFreeText ? undefined : valueColumn}
       onPress={() => navigation.navigate('Entry', { parameterId: parameter.id, entryId: entry.id })}
     />

@@ -35,7 +35,6 @@ export function KeypadInput({ form, parameter, style, ...inputProps }: KeypadInp
   );
 }
 
-// The enclosing box shows which field is active, so the input draws no focus outline.
 const styles = StyleSheet.create({
-  input: { padding: 0, outlineWidth: 0, fontVariant: ['tabular-nums'] },
+  input: { padding: 0, fontVariant: ['tabular-nums'] },
 });
