@@ -18,9 +18,11 @@ const DATA_COLUMNS = [
 ];
 const COLUMNS = ['id', ...DATA_COLUMNS];
 const ASSIGNMENTS = DATA_COLUMNS.map(column => `${column} = excluded.${column}`).join(', ');
-// The rows are bound as one JSON array. `WHERE true` keeps the parser from reading ON as a join.
-const UPSERT_SQL = `INSERT INTO entries (${COLUMNS.join(', ')})
-  SELECT ${COLUMNS.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?) WHERE true
+const ROW_FIELDS = COLUMNS.map((_, index) => `jsonb_extract(fields, '$[${index}]')`).join(', ');
+// Binding the rows as one JSON array is faster than binding each value, and materializing them as
+// JSONB parses each row once. `WHERE true` keeps SQLite from reading ON as a join constraint.
+const UPSERT_SQL = `WITH batch AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
+  INSERT INTO entries (${COLUMNS.join(', ')}) SELECT ${ROW_FIELDS} FROM batch WHERE true
   ON CONFLICT (id) DO UPDATE SET ${ASSIGNMENTS}`;
 const MERGE_SQL = `${UPSERT_SQL} WHERE excluded.updatedAt > updatedAt`;
 

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { exportBackup } from '../../actions/transfer/exportBackup';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Button, IconButton } from '../../components/controls/Button';
@@ -12,11 +12,13 @@ import { useFlag } from '../../context/useFlag';
 import { isBackupNudgeDue } from '../../domain/backupNudge';
 import { createTimestamp, getDay } from '../../domain/time';
 import { SPACE } from '../../theme';
+import { FileExportSheets } from './transfer/FileExportSheets';
+import { useFileExport } from './transfer/useFileExport';
 
 /** Renders nothing until a backup is due. It reads the catalog and runs no query of its own. */
 export function BackupNudge() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const fileExport = useFileExport();
   const { clock } = useServices();
   const { settings, today } = useCatalog();
   const { formatShortDay } = useFormatter();
@@ -43,7 +45,7 @@ export function BackupNudge() {
           label={t('backup.exportBackup')}
           variant="text"
           style={styles.action}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+          onPress={() => fileExport.start(exportBackup)}
         />
       </View>
       <View style={styles.dismiss}>
@@ -55,6 +57,7 @@ export function BackupNudge() {
           onPress={() => setDismissedAt(clock.getNowMs())}
         />
       </View>
+      <FileExportSheets fileExport={fileExport} />
     </Card>
   );
 }

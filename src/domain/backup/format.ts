@@ -1,0 +1,91 @@
+import type {
+  ChartPreset,
+  DashboardCard,
+  EntryRecord,
+  Goal,
+  Group,
+  Parameter,
+  ParameterTag,
+  Reminder,
+  Settings,
+  Tag,
+  WidgetConfig,
+} from '../../types';
+import { formatIsoInstant, formatIsoTimestamp } from '../isoTimestamp';
+
+export const BACKUP_SCHEMA_VERSION = 1;
+
+/** The records of a backup other than its entries and settings. */
+export interface BackupRecords {
+  groups: Group[];
+  tags: Tag[];
+  parameters: Parameter[];
+  goals: Goal[];
+  reminders: Reminder[];
+  dashboardCards: DashboardCard[];
+  chartPresets: ChartPreset[];
+  widgetConfigs: WidgetConfig[];
+  parameterTags: ParameterTag[];
+}
+
+/** The tables whose records have an id. Each references only earlier ones. */
+export const TABLE_NAMES = [
+  'groups',
+  'tags',
+  'parameters',
+  'goals',
+  'reminders',
+  'dashboardCards',
+  'chartPresets',
+  'widgetConfigs',
+] as const;
+
+function replaceField(field: string, value: unknown): unknown {
+  if (field === 'notificationIds') {
+    return undefined;
+  }
+  const isInstant = field === 'createdAt' || field === 'updatedAt';
+  return isInstant && typeof value === 'number' ? formatIsoInstant(value) : value;
+}
+
+function formatTable(name: string, records: readonly object[]): string {
+  const lines = records.map(record => `\n${JSON.stringify(record, replaceField)}`);
+  return `"${name}":[${lines.join(',')}]`;
+}
+
+/** A backup is this head, the output of `formatBackupEntries` for each page, and `BACKUP_TAIL`. */
+export function formatBackupHead(
+  records: BackupRecords,
+  { theme, weekStart, dayStartHour, updatedAt }: Settings,
+  exportedAt: number,
+): string {
+  return [
+    `{"schemaVersion":${BACKUP_SCHEMA_VERSION}`,
+    `"exportedAt":"${formatIsoInstant(exportedAt)}"`,
+    `"settings":${JSON.stringify({ theme, weekStart, dayStartHour, updatedAt }, replaceField)}`,
+    ...Object.entries(records).map(([name, table]) => formatTable(name, table)),
+    '"entries":[',
+  ].join(',\n');
+}
+
+export const BACKUP_TAIL = ']}\n';
+
+/** Empty optional fields are omitted, because entries make up nearly all of the file's size. */
+function formatEntry(entry: EntryRecord): string {
+  return JSON.stringify({
+    id: entry.id,
+    parameterId: entry.parameterId,
+    timestamp: formatIsoTimestamp(entry),
+    dateOnly: entry.dateOnly || undefined,
+    numValue: entry.numValue ?? undefined,
+    textValue: entry.textValue ?? undefined,
+    note: entry.note ?? undefined,
+    createdAt: formatIsoInstant(entry.createdAt),
+    updatedAt: formatIsoInstant(entry.updatedAt),
+  });
+}
+
+/** `entries` must not be empty. */
+export function formatBackupEntries(entries: readonly EntryRecord[], isFirstPage: boolean): string {
+  return (isFirstPage ? '\n' : ',\n') + entries.map(formatEntry).join(',\n');
+}
