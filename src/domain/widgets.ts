@@ -18,6 +18,7 @@ const MIN_FONT_SIZE = 15;
 const VALUE_ROW_WIDTH = 122;
 const VALUE_CHARACTER_WIDTH = 0.6;
 const UNIT_CHARACTER_WIDTH = 7;
+const MAX_UNIT_WIDTH = 56;
 
 type DailySummaries = readonly (Summary | null)[];
 
@@ -36,7 +37,8 @@ export function getDefaultWidgetDisplay(parameter: Parameter): WidgetDisplay {
 
 /** The largest size at which `value` and `unit` fit one line of the small widget. */
 export function selectValueFontSize(value: string, unit: string): number {
-  const availableWidth = VALUE_ROW_WIDTH - countCodePoints(unit) * UNIT_CHARACTER_WIDTH;
+  const unitWidth = Math.min(countCodePoints(unit) * UNIT_CHARACTER_WIDTH, MAX_UNIT_WIDTH);
+  const availableWidth = VALUE_ROW_WIDTH - unitWidth;
   const relativeWidth = countCodePoints(value) * VALUE_CHARACTER_WIDTH;
   return FONT_SIZES.find(fontSize => fontSize * relativeWidth <= availableWidth) ?? MIN_FONT_SIZE;
 }

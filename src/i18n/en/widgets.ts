@@ -16,7 +16,7 @@ export const widgets = {
   empty: {
     title: 'Your figures at a glance',
     message:
-      'Put a latest value or today’s total on your home screen. One tap on it logs the next entry.',
+      'Put a latest value or today’s total on your home screen. Tap it to add the next entry.',
   },
   noParameters: {
     message: 'A widget shows one of your parameters. Create one first.',

@@ -114,5 +114,6 @@ const styles = StyleSheet.create({
   body: { gap: SPACE.sm },
   valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.xs },
   shrink: { flexShrink: 1 },
-  unit: { maxWidth: '50%' },
+  // The unit is truncated first, so that a number never wraps.
+  unit: { flex: 1 },
 });

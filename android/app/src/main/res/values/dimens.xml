@@ -1,0 +1,3 @@
+<resources>
+    <dimen name="widget_radius">22dp</dimen>
+</resources>

@@ -1,0 +1,6 @@
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
+
+    <!-- Debug builds need it for Metro, and Notifee merges it in. -->
+    <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+</manifest>
