@@ -1,6 +1,6 @@
 export const organize = {
   name: 'Name',
-  edit: 'Edit {{name}}',
+  edit: 'Edit {{name}}, {{caption}}',
   deleted: '{{name}} deleted',
   parameterCount_zero: 'No parameters',
   parameterCount_one: '{{count}} parameter',
@@ -34,7 +34,6 @@ export const organize = {
     reminders_other: 'The {{count}} reminders for this group are deleted too.',
   },
   parameters: {
-    active: 'Active',
     archived: 'Archived',
     freeUsage: '{{count}} of {{limit}} in the free version',
     emptyTitle: 'No parameters yet',
