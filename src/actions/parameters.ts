@@ -2,13 +2,7 @@ import { countEntries, getLoggedRange } from '../db/entries';
 import { renameEntryOptions } from '../db/optionRenames';
 import { replaceParameterTags } from '../db/parameterTags';
 import { getSettings } from '../db/settings';
-import {
-  chartPresetTable,
-  dashboardCardTable,
-  goalTable,
-  groupTable,
-  parameterTable,
-} from '../db/tables';
+import { chartPresetTable, goalTable, groupTable, parameterTable } from '../db/tables';
 import { getDefaultCard } from '../domain/dashboardCards';
 import { countAvailableSlots, hasProEntitlement } from '../domain/entitlement';
 import { getNextSortKey } from '../domain/ordering';
@@ -24,6 +18,7 @@ import type { Goal, Parameter } from '../types';
 import type { ActionContext, Undo } from './actionContext';
 import { type CategoryDraft, upsertCategory } from './categories';
 import { createId } from './createId';
+import { upsertCard } from './dashboardCards';
 import { requireRecord } from './requireRecord';
 import { saveOrder } from './saveOrder';
 
@@ -57,10 +52,7 @@ export async function insertParameter(
   if (!archived) {
     await assertSlotAvailable(db, nowMs);
   }
-  const [parameters, cards] = await Promise.all([
-    parameterTable.list(db),
-    dashboardCardTable.list(db),
-  ]);
+  const parameters = await parameterTable.list(db);
   const otherNames = parameters.map(other => other.name);
   const parameter: Parameter = {
     ...validateParameterDraft(draft, otherNames),
@@ -71,13 +63,7 @@ export async function insertParameter(
     updatedAt: nowMs,
   };
   await parameterTable.upsert(db, parameter);
-  await dashboardCardTable.upsert(db, {
-    ...getDefaultCard(parameter),
-    id: createId(nowMs),
-    parameterId: parameter.id,
-    position: getNextSortKey(cards.map(card => card.position)),
-    updatedAt: nowMs,
-  });
+  await upsertCard(db, { ...getDefaultCard(parameter), parameterId: parameter.id }, nowMs);
   return parameter;
 }
 

@@ -1,4 +1,33 @@
-import type { DashboardCard, Parameter } from '../types';
+import {
+  type Aggregation,
+  CARD_KINDS,
+  type CardKind,
+  type DashboardCard,
+  type DayNumber,
+  type DayRange,
+  type Parameter,
+  type Period,
+  type Weekday,
+} from '../types';
+import { getNumericAggregation } from './aggregation';
+import { TYPE_CAPABILITIES } from './parameterTypes';
+import { getPeriodRange, getTrailingRange } from './periods';
+
+const TRAILING_DAY_COUNTS: Record<Period, number> = { day: 7, week: 7, month: 30 };
+
+/** Without `id` it describes a new card. */
+export type CardDraft = Pick<DashboardCard, 'parameterId' | 'kind' | 'period'> & { id?: string };
+
+export interface MiniChartPlan {
+  mark: 'line' | 'bar';
+  range: DayRange;
+  /** The range is a number of days up to today, not the card's own period. */
+  isTrailing: boolean;
+}
+
+function isTotal(aggregation: Aggregation): boolean {
+  return aggregation === 'sum' || aggregation === 'count';
+}
 
 /** The card that a new parameter gets. */
 export function getDefaultCard({
@@ -8,7 +37,32 @@ export function getDefaultCard({
   if (type !== 'number' && type !== 'rating') {
     return { kind: 'latest', period: type === 'boolean' ? 'day' : 'week' };
   }
-  return aggregation === 'sum' || aggregation === 'count'
+  return isTotal(aggregation)
     ? { kind: 'aggregate', period: 'day' }
     : { kind: 'miniChart', period: 'week' };
+}
+
+export function listCardKinds({ type }: Parameter): CardKind[] {
+  const hasChart = TYPE_CAPABILITIES[type].chartTypes.length > 0;
+  return CARD_KINDS.filter(kind => hasChart || kind !== 'miniChart');
+}
+
+/** A card keeps its kind when its parameter changes to a type that has no charts. */
+export function resolveCardKind(kind: CardKind, parameter: Parameter): CardKind {
+  return listCardKinds(parameter).includes(kind) ? kind : 'aggregate';
+}
+
+/**
+ * With Pro, totals are bars, which add up to the card's figure over a week or month. Any other
+ * chart covers trailing days, so that it has a shape on the first day of a period too.
+ */
+export function planMiniChart(
+  parameter: Parameter,
+  period: Period,
+  { today, weekStart, isPro }: { today: DayNumber; weekStart: Weekday; isPro: boolean },
+): MiniChartPlan {
+  const mark = isPro && isTotal(getNumericAggregation(parameter)) ? 'bar' : 'line';
+  return mark === 'bar' && period !== 'day'
+    ? { mark, range: getPeriodRange(today, period, weekStart), isTrailing: false }
+    : { mark, range: getTrailingRange(today, TRAILING_DAY_COUNTS[period]), isTrailing: true };
 }

@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { CardContent } from '../../actions/dashboard';
+import type { RunningGoal } from '../../actions/goalProgress';
+import { AppText } from '../../components/AppText';
+import { MiniChart } from '../../components/charts/MiniChart';
+import { ProgressBar } from '../../components/ProgressBar';
+import { useCatalog } from '../../context/catalog';
+import { useFormatter } from '../../context/formatter';
+import { countDays } from '../../domain/periods';
+import { SPACE } from '../../theme';
+import { useOutcomeColor } from '../shared/goals/useOutcomeColor';
+import { CardHeading } from './CardHeading';
+import { formatCardChange, formatCardFigure } from './cardText';
+
+function GoalBar({ goal, parameter, progress }: RunningGoal) {
+  const { formatGoalRule } = useFormatter();
+  const color = useOutcomeColor(progress.outcome, parameter.color);
+  return (
+    <ProgressBar label={formatGoalRule(goal, parameter)} ratio={progress.ratio} color={color} />
+  );
+}
+
+interface CardBodyProps {
+  card: CardContent;
+  /** Puts the chart and the goal beside the figure instead of below it. */
+  isWide: boolean;
+}
+
+/** Everything that a card shows, without its controls. */
+export function CardBody({ card, isWide }: CardBodyProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { today } = useCatalog();
+  const { parameter, chart, goal } = card;
+  const { value, caption } = formatCardFigure(card, { t, formatter, today });
+  const goalLine = goal && formatter.formatGoalLine(goal);
+  const isFigureOfGoal = card.kind !== 'latest' && goal?.goal.period === card.period;
+  return (
+    <View style={[styles.body, isWide && styles.wideBody]}>
+      <View style={isWide && styles.column}>
+        <CardHeading parameter={parameter} value={value} />
+        <AppText variant="caption" tone="normal">
+          {isFigureOfGoal ? goalLine : caption}
+        </AppText>
+        <AppText variant="caption" tone="quiet" numberOfLines={2}>
+          {formatCardChange(card, { t, formatter, today })}
+        </AppText>
+      </View>
+      {(chart || goal) && (
+        <View style={[styles.graphics, isWide && styles.wideGraphics]}>
+          {chart && (
+            <MiniChart
+              parameter={parameter}
+              mark={chart.mark}
+              buckets={chart.buckets}
+              trend={chart.trend}
+              today={today}
+            />
+          )}
+          {chart?.isTrailing && (
+            <AppText variant="micro" tone="quiet" style={styles.chartCaption}>
+              {t('dashboard.card.trailingDays', { count: countDays(chart.range) })}
+            </AppText>
+          )}
+          {goal && !isFigureOfGoal && (
+            <AppText variant="micro" tone="quiet">
+              {goalLine}
+            </AppText>
+          )}
+          {goal && <GoalBar {...goal} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.sm },
+  wideBody: { flexDirection: 'row' },
+  column: { flex: 1 },
+  graphics: { gap: 6 },
+  wideGraphics: { flex: 1, justifyContent: 'flex-end', paddingTop: SPACE.xxl },
+  chartCaption: { marginTop: -SPACE.sm },
+});

@@ -1,0 +1,134 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { loadCardPreview, type StoredCardContent } from '../../../actions/dashboard';
+import { saveCard } from '../../../actions/dashboardCards';
+import { Card } from '../../../components/Card';
+import { Button } from '../../../components/controls/Button';
+import { Field } from '../../../components/controls/Field';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
+import { SelectRow } from '../../../components/controls/SelectRow';
+import { ErrorText } from '../../../components/ErrorText';
+import { RowCard } from '../../../components/ListRow';
+import { QueryView } from '../../../components/QueryView';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { useCatalog } from '../../../context/catalog';
+import { createThemedStyles } from '../../../context/theme';
+import { useShowToast } from '../../../context/toast';
+import { useLiveQuery } from '../../../context/useLiveQuery';
+import { useSubmission } from '../../../context/useSubmission';
+import { listCardKinds, resolveCardKind } from '../../../domain/dashboardCards';
+import type { SqlExecutor } from '../../../services/sql';
+import { RADIUS, SPACE } from '../../../theme';
+import { PERIODS } from '../../../types';
+import { listParameterOptions } from '../../shared/parameterOptions';
+import { CardBody } from '../CardBody';
+
+/** Without `id` it describes a new card. */
+export type EditedCard = Pick<StoredCardContent, 'parameter' | 'kind' | 'period'> & { id?: string };
+
+interface CardSheetProps {
+  card: EditedCard;
+  onClose(): void;
+}
+
+/** Adds or reconfigures a card, with a live preview. Render it in a `SheetPortal`. */
+export function CardSheet({ card, onClose }: CardSheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const catalog = useCatalog();
+  const showToast = useShowToast();
+  const { submit, getError } = useSubmission();
+  const [parameter, setParameter] = useState(card.parameter);
+  const [selectedKind, setSelectedKind] = useState(card.kind);
+  const [period, setPeriod] = useState(card.period);
+  const kind = resolveCardKind(selectedKind, parameter);
+  const isNew = card.id === undefined;
+  const preview = useLiveQuery(
+    useCallback(
+      (db: SqlExecutor) => loadCardPreview(db, catalog, { parameter, kind, period }),
+      [catalog, kind, parameter, period],
+    ),
+  );
+
+  function selectParameter(parameterId: string): void {
+    setParameter(catalog.activeParameters.find(({ id }) => id === parameterId) ?? parameter);
+  }
+
+  function submitCard(): void {
+    submit(async context => {
+      await saveCard(context, { id: card.id, parameterId: parameter.id, kind, period });
+      onClose();
+      if (isNew) {
+        showToast({ message: t('dashboard.edit.added', { name: parameter.name }) });
+      }
+    });
+  }
+
+  const footer = (
+    <>
+      <ErrorText message={getError()} />
+      <Button label={t('common.save')} onPress={submitCard} />
+    </>
+  );
+  return (
+    <Sheet
+      title={t(isNew ? 'dashboard.edit.add' : 'dashboard.edit.sheetTitle')}
+      footer={footer}
+      onClose={onClose}
+    >
+      <View role="group" aria-label={t('dashboard.edit.preview')} style={styles.previewArea}>
+        <View style={styles.previewColumn}>
+          <QueryView query={preview}>
+            {content => (
+              <Card glowColor={content.parameter.color} style={styles.previewCard}>
+                <CardBody card={content} isWide={false} />
+              </Card>
+            )}
+          </QueryView>
+        </View>
+      </View>
+      <RowCard>
+        <SelectRow
+          label={t('dashboard.edit.parameter')}
+          options={listParameterOptions(catalog.activeParameters)}
+          value={parameter.id}
+          onChange={selectParameter}
+        />
+      </RowCard>
+      <Field label={t('dashboard.edit.kind')}>
+        <SegmentedControl
+          label={t('dashboard.edit.kind')}
+          options={listCardKinds(parameter).map(value => ({
+            value,
+            label: t(`dashboard.edit.kinds.${value}`),
+          }))}
+          value={kind}
+          onChange={value => setSelectedKind(value)}
+        />
+      </Field>
+      <Field label={t('dashboard.edit.period')} hint={t(`dashboard.edit.comparisonHint.${period}`)}>
+        <SegmentedControl
+          label={t('dashboard.edit.period')}
+          options={PERIODS.map(value => ({ value, label: t(`dashboard.edit.periods.${value}`) }))}
+          value={period}
+          onChange={value => setPeriod(value)}
+        />
+      </Field>
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  // As tall as a card with a chart, so that the sheet keeps its height as the kind changes.
+  previewArea: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 224,
+    padding: SPACE.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.page,
+  },
+  previewColumn: { width: '100%', maxWidth: 220 },
+  previewCard: { padding: SPACE.md },
+}));
