@@ -15,6 +15,7 @@ import type { PeriodSelection, SelectablePeriod } from '../domain/periodSelectio
 import {
   computeSpread,
   computeStreaks,
+  isQuantity,
   listMostFrequentValues,
   type Spread,
   type Streaks,
@@ -135,10 +136,6 @@ export async function loadRangeSummary(
   return mergeSummaries(await listDaySummaries(db, parameterId, range));
 }
 
-export function hasSpread(parameter: Parameter): boolean {
-  return parameter.type === 'number' || parameter.type === 'rating';
-}
-
 export interface ExtendedStatistics extends Spread {
   streaks: Streaks;
 }
@@ -151,7 +148,7 @@ export async function loadExtendedStatistics(
   today: DayNumber,
 ): Promise<ExtendedStatistics> {
   const [scaledValues, streakDays] = await Promise.all([
-    hasSpread(parameter) ? listScaledValues(db, parameter.id, range) : [],
+    isQuantity(parameter) ? listScaledValues(db, parameter.id, range) : [],
     listStreakDays(db, parameter),
   ]);
   return { ...computeSpread(scaledValues), streaks: computeStreaks(streakDays, today) };

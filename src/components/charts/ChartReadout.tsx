@@ -8,12 +8,14 @@ import { ColorDot } from '../ColorDot';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../icons/Icon';
 import type { ChartLayout, CursorStop, PlottedPoint } from './geometry/layout';
-import { createDotsPath } from './geometry/paths';
+import { createBarPath, createDotsPath } from './geometry/paths';
 import type { ChartSpec, Shape } from './geometry/types';
+import { isBarMark } from './geometry/valueAxes';
 import { ShapeCanvas } from './ShapeCanvas';
 
 // Any number of entries can share a timestamp.
 const MAX_VALUE_COUNT = 8;
+const MIN_BAND_WIDTH = 8;
 
 function formatPointValue({ series, point }: PlottedPoint): string {
   return series.scale.formatValue(point.value);
@@ -36,7 +38,14 @@ export function describeStop(stop: CursorStop, { series, xAxis }: ChartSpec): st
 }
 
 function listCursorShapes(stop: CursorStop, layout: ChartLayout, palette: Palette): Shape[] {
-  const d = `M${stop.x},${layout.axes[0]?.top ?? 0}V${layout.plotArea.bottom}`;
+  const top = layout.axes[0]?.top ?? 0;
+  const { bottom } = layout.plotArea;
+  if (isBarMark(layout.mark)) {
+    const barWidth = Math.max(MIN_BAND_WIDTH, layout.getX(stop.end) - layout.getX(stop.start));
+    const band = createBarPath({ x: stop.x, y: top, baseY: bottom, barWidth });
+    return [{ kind: 'path', d: band, fill: palette.textStrong, opacity: 0.14 }];
+  }
+  const d = `M${stop.x},${top}V${bottom}`;
   return [
     { kind: 'path', d, stroke: palette.textQuiet, strokeWidth: 1, strokeDasharray: '2 4' },
     ...stop.points.slice(0, MAX_VALUE_COUNT).map((point): Shape => ({
@@ -94,6 +103,9 @@ export function ChartReadout({ spec, layout, stop, onOpen }: ChartReadoutProps) 
     ? { bottom: layout.height - layout.plotArea.bottom }
     : styles.top;
   // Spacers in the ratio of the cursor's position keep the box over it and inside the chart.
+  // A tall box moves to the far side instead, unless the pointer must be able to reach it.
+  const cursorRatio = stop.x / layout.width;
+  const leftRatio = onlySeries || onOpen ? cursorRatio : 1 - Math.round(cursorRatio);
   return (
     <>
       <View style={styles.cursorLayer}>
@@ -104,7 +116,7 @@ export function ChartReadout({ spec, layout, stop, onOpen }: ChartReadoutProps) 
         />
       </View>
       <View style={[styles.track, verticalPosition]}>
-        <View style={[styles.inert, { flexGrow: stop.x }]} />
+        <View style={[styles.inert, { flexGrow: leftRatio }]} />
         {onOpen ? (
           <Touchable
             label={t('chart.openInterval', { reading: describeStop(stop, spec) })}
@@ -116,7 +128,7 @@ export function ChartReadout({ spec, layout, stop, onOpen }: ChartReadoutProps) 
         ) : (
           <View style={[styles.touchArea, styles.inert]}>{box}</View>
         )}
-        <View style={[styles.inert, { flexGrow: layout.width - stop.x }]} />
+        <View style={[styles.inert, { flexGrow: 1 - leftRatio }]} />
       </View>
     </>
   );

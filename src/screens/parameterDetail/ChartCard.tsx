@@ -69,9 +69,7 @@ export function ChartCard({
           <BucketChip buckets={detail.availableBuckets} value={bucket} onChange={onChangeBucket} />
           {canShowTrend(detail) && (
             <Chip
-              role="checkbox"
-              label={t('detail.trend')}
-              isSelected={showsTrend}
+              label={t(showsTrend ? 'detail.hideTrend' : 'detail.showTrend')}
               onPress={() => setShowsTrend(!showsTrend)}
             />
           )}

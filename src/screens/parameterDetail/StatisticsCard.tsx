@@ -93,7 +93,7 @@ export function StatisticsCard({ detail }: { detail: ParameterDetail }) {
 
 const useStyles = createThemedStyles(palette => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md },
-  cell: { paddingRight: SPACE.xs },
+  cell: { justifyContent: 'space-between', paddingRight: SPACE.xs },
   further: {
     marginTop: SPACE.md,
     paddingTop: SPACE.md,

@@ -1,17 +1,17 @@
-import { greatest, least } from 'd3-array';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ParameterDetail } from '../../actions/parameterDetail';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { createWeekdayAxis } from '../../components/charts/builders/axes';
 import type { ChartContext } from '../../components/charts/builders/chartContext';
 import { createSeries } from '../../components/charts/builders/chartSpec';
-import type { ChartSpec } from '../../components/charts/geometry/types';
+import type { ChartSeries, ChartSpec } from '../../components/charts/geometry/types';
 import { SeriesChart } from '../../components/charts/SeriesChart';
 import { useChartContext } from '../../components/charts/useChartContext';
 import { getNumericAggregation } from '../../domain/aggregation';
+import { listWeekdays } from '../../domain/periods';
 import { listWeekdayPoints } from '../../domain/periodStatistics';
 import { i18n } from '../../i18n';
 import { joinCaption } from '../../i18n/valueFormat';
@@ -21,6 +21,25 @@ import type { DaySummary, Parameter } from '../../types';
 // With fewer days, the pattern would only repeat the chart above it.
 const MIN_LOGGED_DAYS = 8;
 const CHART_HEIGHT = 124;
+
+/** "Highest: Sat, Sun · 8 km" and its opposite; empty when all weekdays are equal. */
+function describeExtremes(
+  { points, scale }: ChartSeries,
+  { formatter, weekStart }: ChartContext,
+): string[] {
+  const names = listWeekdays(weekStart).map(weekday => formatter.formatWeekday(weekday, 'short'));
+  return (['max', 'min'] as const).flatMap(extreme => {
+    const extremeValue = Math[extreme](...points.map(point => Number(point.value)));
+    const matches = points.filter(point => Number(point.value) === extremeValue);
+    if (!matches[0] || matches.length === points.length) {
+      return [];
+    }
+    return i18n.t(`detail.weekdays.${extreme}`, {
+      weekdays: matches.map(({ start }) => names[start]).join(', '),
+      value: scale.formatValue(matches[0].value),
+    });
+  });
+}
 
 function buildWeekdayPattern(
   parameter: Parameter,
@@ -39,24 +58,13 @@ function buildWeekdayPattern(
   const isMeasurement = type === 'number' && aggregation !== 'sum' && aggregation !== 'count';
   const spec: ChartSpec = { mark: isMeasurement ? 'line' : 'bar', xAxis, series: [series] };
 
-  const [highest, lowest] = [
-    greatest(points, point => Number(point.value)),
-    least(points, point => Number(point.value)),
-  ].map(
-    point =>
-      point &&
-      t('detail.weekdays.reading', {
-        weekday: xAxis.formatInterval(point),
-        value: series.scale.formatValue(point.value),
-      }),
-  );
   return {
     spec,
     method:
       aggregation === shownAggregation
         ? context.formatter.formatAggregationName(parameter, aggregation)
         : t('detail.weekdays.dailyMean'),
-    caption: highest === lowest ? null : t('detail.weekdays.extremes', { highest, lowest }),
+    extremes: describeExtremes(series, context),
   };
 }
 
@@ -74,14 +82,24 @@ export function WeekdayCard({ detail: { parameter, days } }: { detail: Parameter
           {joinCaption(t('detail.weekdays.title'), pattern.method)}
         </AppText>
         <SeriesChart spec={pattern.spec} height={CHART_HEIGHT} legendPosition="hidden" />
-        {pattern.caption ? (
-          <AppText variant="caption" tone="normal">
-            {pattern.caption}
-          </AppText>
-        ) : null}
+        <View style={styles.extremes}>
+          {pattern.extremes.map(text => (
+            <AppText key={text} variant="caption" tone="normal">
+              {text}
+            </AppText>
+          ))}
+        </View>
       </Card>
     )
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACE.xs } });
+const styles = StyleSheet.create({
+  card: { gap: SPACE.xs },
+  extremes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
+});

@@ -6,7 +6,7 @@ import { createTimeAxis } from '../../components/charts/builders/timeAxis';
 import type { ChartSpec } from '../../components/charts/geometry/types';
 import type { DayNote } from '../../db/distributions';
 import { listEntryPoints } from '../../domain/chartBuckets';
-import { TYPE_CAPABILITIES } from '../../domain/parameterTypes';
+import { isQuantity } from '../../domain/periodStatistics';
 import { listTrendPoints, type SeriesPoint } from '../../domain/series';
 import type { ChartType, HourlyMetric } from '../../types';
 
@@ -26,7 +26,7 @@ export function canShowTrend({ parameter, chartType, bucket, days }: ParameterDe
     chartType === 'line' &&
     bucket === 'day' &&
     days.length >= MIN_TREND_DAYS &&
-    TYPE_CAPABILITIES[parameter.type].isNumeric
+    isQuantity(parameter)
   );
 }
 

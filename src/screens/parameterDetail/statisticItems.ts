@@ -1,12 +1,8 @@
 import type { Fraction } from 'fraction.js';
-import {
-  type ExtendedStatistics,
-  hasSpread,
-  type ParameterDetail,
-} from '../../actions/parameterDetail';
+import type { ExtendedStatistics, ParameterDetail } from '../../actions/parameterDetail';
 import { MAX_DECIMALS } from '../../domain/decimal';
 import { countDays } from '../../domain/periods';
-import { getDailyMean } from '../../domain/periodStatistics';
+import { getDailyMean, isQuantity } from '../../domain/periodStatistics';
 import { i18n } from '../../i18n';
 import type { Formatter } from '../../i18n/formatter';
 import { EMPTY_VALUE, type FormattedValue } from '../../i18n/valueFormat';
@@ -41,8 +37,8 @@ export function listMainStatistics(
   const value = summary ? { text: mostFrequentChoices.join(', '), unit: null } : EMPTY_VALUE;
   return [
     createItem('count'),
-    { label: t('detail.statistics.mostFrequent'), value },
     createItem('last'),
+    { label: t('detail.statistics.mostFrequent'), value },
   ];
 }
 
@@ -64,7 +60,8 @@ function listDailyStatistics(
       },
     },
   ];
-  if (aggregation === 'count' || (aggregation === 'sum' && parameter.type !== 'boolean')) {
+  const hasRepeatedEntries = aggregation === 'count' && days.some(({ count }) => count > 1);
+  if (hasRepeatedEntries || (aggregation === 'sum' && parameter.type !== 'boolean')) {
     // A mean of daily rating totals is a plain number, not a rating.
     const value = formatter.formatAggregate(
       { ...parameter, type: 'number' },
@@ -111,18 +108,18 @@ function listStreakStatistics(
 ): StatisticItem[] {
   const { t } = i18n;
   const streaks = statistics?.streaks;
-  const kind = parameter.type === 'boolean' ? 'YesStreak' : 'Streak';
+  const unitKey = parameter.type === 'boolean' ? 'yesDayUnit' : 'dayUnit';
   const formatDays = (count: number) => ({
     text: formatter.formatNumber(count),
-    unit: t('detail.statistics.dayUnit', { count }),
+    unit: t(`detail.statistics.${unitKey}`, { count }),
   });
   return [
     {
-      label: t(`detail.statistics.current${kind}`),
+      label: t('detail.statistics.currentStreak'),
       value: streaks ? formatDays(streaks.currentDayCount) : LOADING_VALUE,
     },
     {
-      label: t(`detail.statistics.longest${kind}`),
+      label: t('detail.statistics.longestStreak'),
       value: streaks ? formatDays(streaks.longestDayCount) : LOADING_VALUE,
     },
   ];
@@ -142,7 +139,7 @@ export function listFurtherStatistics(
   const spansDays = countDays(range) > 1;
   return [
     ...(spansDays ? listDailyStatistics(detail, today, formatter) : []),
-    ...(hasSpread(parameter) && summary.count > 1
+    ...(isQuantity(parameter) && summary.count > 1
       ? listSpreadStatistics(parameter, statistics, formatter)
       : []),
     ...(spansDays ? listStreakStatistics(parameter, statistics, formatter) : []),

@@ -61,7 +61,13 @@ export function buildChartSpec(
   const series = datasets.map(({ parameter, days }) => {
     const aggregation = getNumericAggregation(parameter);
     const points = listBucketPoints(groupIntoBuckets(days, range, bucket, weekStart), aggregation);
-    return createSeries(parameter, aggregation, points, formatter);
+    // With at most one yes a day, "Yes" and "No" label the same values better than 1 and 0.
+    const isYesOrNo =
+      parameter.type === 'boolean' &&
+      aggregation === 'sum' &&
+      bucket === 'day' &&
+      points.every(({ value }) => Number(value) <= 1);
+    return createSeries(parameter, isYesOrNo ? 'max' : aggregation, points, formatter);
   });
   return { mark: chartType, xAxis, series };
 }

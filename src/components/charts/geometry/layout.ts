@@ -106,7 +106,7 @@ export function computeChartLayout(
   size: { width: number; height: number; fontSize?: number },
 ): ChartLayout {
   const { width, fontSize = AXIS_FONT_SIZE } = size;
-  const { arrangement, axes } = arrangeValueAxes(spec, width, fontSize);
+  const { arrangement, axes } = arrangeValueAxes(spec, { ...size, fontSize });
   const rightAxis = arrangement === 'dual' ? axes[1] : undefined;
   const left = Math.max(0, ...axes.filter(axis => axis !== rightAxis).map(axis => axis.width));
   const right = Math.max(left + 1, width - (rightAxis?.width ?? PLOT_INSET.right));
@@ -126,7 +126,8 @@ export function computeChartLayout(
     const top = laneTop + titleHeight + PLOT_INSET.top;
     const bottom = laneTop + laneHeight;
     const domain = [axis.ticks[0]?.value ?? 0, axis.ticks.at(-1)?.value ?? 1];
-    const getY = scaleLinear(domain, [bottom, top]);
+    // A target may lie outside a fixed scale, such as 0 for a rating.
+    const getY = scaleLinear(domain, [bottom, top]).clamp(true);
     const laneSeries = arrangement === 'lanes' ? axis.series : axes.flatMap(({ series }) => series);
     const plots = plotSeries(axis.series, laneSeries, spec.mark, { getX, getY, bottom });
     return { ...axis, side: axis === rightAxis ? 'right' : 'left', top, bottom, getY, plots };

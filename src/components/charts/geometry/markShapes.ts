@@ -7,12 +7,14 @@ import {
   createDotsPath,
   createHorizontalPath,
   createLinePath,
+  createPolylinePath,
 } from './paths';
 import type { Position, Shape } from './types';
 import { isBarMark } from './valueAxes';
 
 export const END_DOT_RADIUS = 3.5;
-const MIN_DOT_SPACING = 18;
+const MIN_DOT_SPACING = 9;
+const DOT_STYLES = { plain: { radius: 2.75, opacity: 1 }, underTrend: { radius: 2, opacity: 0.7 } };
 const NOTE_OFFSET = 7;
 const MIN_OUTLINED_BAR_WIDTH = 4;
 
@@ -35,7 +37,7 @@ export function listLineShapes({ points, trend, color, areaBaseY }: LineOptions)
   if (hasTrend) {
     shapes.push({
       kind: 'path',
-      d: createLinePath(points),
+      d: createPolylinePath(points),
       stroke: color,
       strokeWidth: 1,
       opacity: 0.5,
@@ -79,8 +81,9 @@ function listDataShapes(
   const isAlone = axis.plots.length === 1 && layout.arrangement !== 'dual';
   const shapes = listLineShapes({ points, trend, color, areaBaseY: isAlone ? axis.bottom : null });
   const plotWidth = layout.plotArea.right - layout.plotArea.left;
-  if (trend.length === 0 && points.length * MIN_DOT_SPACING <= plotWidth) {
-    shapes.push({ kind: 'path', d: createDotsPath(points, 3), fill: color });
+  if (points.length * MIN_DOT_SPACING * (isAlone ? 1 : 2) <= plotWidth) {
+    const { radius, opacity } = trend.length > 0 ? DOT_STYLES.underTrend : DOT_STYLES.plain;
+    shapes.push({ kind: 'path', d: createDotsPath(points, radius), fill: color, opacity });
   }
   return shapes;
 }

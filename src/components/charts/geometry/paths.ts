@@ -22,6 +22,10 @@ export function createLinePath(positions: readonly Position[]): string {
   );
 }
 
+export function createPolylinePath(positions: readonly Position[]): string {
+  return line()(positions.map(({ x, y }) => [x, y])) ?? '';
+}
+
 export function createAreaPath(positions: readonly Position[], baseY: number): string {
   return (
     area<Position>(

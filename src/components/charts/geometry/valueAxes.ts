@@ -6,6 +6,8 @@ import { listValueTicks } from './valueTicks';
 export const AXIS_LABEL_GAP = 6;
 const MIN_DUAL_PLOT_WIDTH = 80;
 const MAX_INTERVAL_COUNTS = { shared: 5, dual: 4, lanes: 3 };
+// A lower chart has only as many ticks as a lane.
+const MIN_FULL_HEIGHT_EMS = 13;
 
 export type AxisArrangement = keyof typeof MAX_INTERVAL_COUNTS;
 
@@ -41,11 +43,12 @@ function createAxes(
   scaleGroups: ScaleGroup[],
   mark: ChartSpec['mark'],
   arrangement: AxisArrangement,
+  maxIntervalCount: number,
 ) {
   const listTicks = (group: ScaleGroup, minIntervalCount?: number) =>
     listValueTicks(listPlottedValues(group, mark), group.scale.kind, {
       includesZero: isBarMark(mark),
-      maxIntervalCount: MAX_INTERVAL_COUNTS[arrangement],
+      maxIntervalCount,
       minIntervalCount,
     });
   const sharedIntervalCount =
@@ -59,8 +62,7 @@ function createAxes(
 /** One scale has one axis, two have a left and a right axis, and more have a lane each. */
 export function arrangeValueAxes(
   { mark, series }: ChartSpec,
-  chartWidth: number,
-  fontSize: number,
+  { width, height, fontSize }: { width: number; height: number; fontSize: number },
 ): { arrangement: AxisArrangement; axes: ValueAxis[] } {
   const scaleGroups = groups(
     series.filter(({ points }) => points.length > 0),
@@ -68,7 +70,9 @@ export function arrangeValueAxes(
   ).flatMap(([, members]) => (members[0] ? { scale: members[0].scale, series: members } : []));
 
   function applyArrangement(arrangement: AxisArrangement) {
-    const axes = createAxes(scaleGroups, mark, arrangement).map(axis => ({
+    const isLow = height < fontSize * MIN_FULL_HEIGHT_EMS;
+    const maxIntervalCount = MAX_INTERVAL_COUNTS[isLow ? 'lanes' : arrangement];
+    const axes = createAxes(scaleGroups, mark, arrangement, maxIntervalCount).map(axis => ({
       ...axis,
       width:
         AXIS_LABEL_GAP + (max(axis.ticks, ({ label }) => estimateTextWidth(label, fontSize)) ?? 0),
@@ -80,7 +84,7 @@ export function arrangeValueAxes(
     return applyArrangement(scaleGroups.length < 2 ? 'shared' : 'lanes');
   }
   const dual = applyArrangement('dual');
-  const isTooNarrow = chartWidth - sum(dual.axes, axis => axis.width) < MIN_DUAL_PLOT_WIDTH;
+  const isTooNarrow = width - sum(dual.axes, axis => axis.width) < MIN_DUAL_PLOT_WIDTH;
   // Grouped bars need one baseline, which two axes have only when both start at zero.
   const hasNegativeBars = isBarMark(mark) && dual.axes.some(axis => axis.ticks[0]?.value !== 0);
   return isTooNarrow || hasNegativeBars ? applyArrangement('lanes') : dual;
