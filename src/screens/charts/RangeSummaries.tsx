@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import type { Comparison } from '../../actions/comparison';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ColorDot } from '../../components/ColorDot';
+import { Touchable } from '../../components/controls/Touchable';
+import { ValueText } from '../../components/ValueText';
+import { useFormatter } from '../../context/formatter';
+import { getNumericAggregation, mergeSummaries } from '../../domain/aggregation';
+import { joinCaption } from '../../i18n/valueFormat';
+import { SPACE } from '../../theme';
+import { createRangeDetailParams } from '../shared/rangeDetailParams';
+
+/** Each parameter's figure for the whole range; it opens Parameter Detail on that range. */
+export function RangeSummaries({ comparison: { datasets, range } }: { comparison: Comparison }) {
+  const navigation = useNavigation();
+  const { formatAggregationName, formatSummary } = useFormatter();
+  return (
+    <Card style={styles.card}>
+      {datasets.map(({ parameter, days }) => {
+        const aggregation = getNumericAggregation(parameter);
+        return (
+          <Touchable
+            key={parameter.id}
+            label={null}
+            style={styles.summary}
+            onPress={() =>
+              navigation.navigate('ParameterDetail', createRangeDetailParams(parameter.id, range))
+            }
+          >
+            <View style={styles.labelRow}>
+              <ColorDot color={parameter.color} />
+              <AppText variant="caption" tone="quiet" style={styles.label}>
+                {joinCaption(parameter.name, formatAggregationName(parameter, aggregation))}
+              </AppText>
+            </View>
+            <ValueText
+              value={formatSummary(parameter, mergeSummaries(days), aggregation)}
+              variant="heading"
+            />
+          </Touchable>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.sm },
+  summary: { minWidth: '50%', maxWidth: '100%', padding: SPACE.sm },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexShrink: 1 },
+});
