@@ -29,7 +29,7 @@ const SAMPLE_PARAMETERS = [
     decimals: 1,
     group: 'Body',
     tags: ['morning'],
-    cards: [{ kind: 'latest', period: 'week' }],
+    cards: [{ kind: 'miniChart', period: 'week' }],
   },
   {
     name: 'Water',
@@ -66,13 +66,14 @@ const SAMPLE_PARAMETERS = [
     tags: ['morning'],
     cards: [{ kind: 'latest', period: 'day' }],
   },
-  { name: 'Mood', type: 'rating', group: 'Mind' },
+  { name: 'Mood', type: 'rating', group: 'Mind', cards: [{ kind: 'miniChart', period: 'week' }] },
   {
     name: 'Workout',
     type: 'choice',
     options: ['Run', 'Bike', 'Swim', 'Gym'],
     group: 'Body',
     tags: ['sport'],
+    cards: [{ kind: 'aggregate', period: 'month' }],
   },
   { name: 'Journal', type: 'text', group: 'Mind', cards: [{ kind: 'latest', period: 'week' }] },
 ] as const satisfies SeedParameter[];

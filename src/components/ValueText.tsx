@@ -1,6 +1,6 @@
 import type { FormattedValue } from '../i18n/valueFormat';
 import { AppText, type TextVariant } from './AppText';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 interface ValueTextProps {
   value: FormattedValue;
@@ -23,5 +23,13 @@ export function ValueText({ value, variant = 'subheading', numberOfLines }: Valu
   );
 }
 
-// The unit keeps the value's line height: on Android a nested one would replace it and clip digits.
-const styles = StyleSheet.create({ unit: { fontSize: 13, fontWeight: '400', letterSpacing: 0 } });
+const styles = StyleSheet.create({
+  unit: {
+    fontSize: 13,
+    fontWeight: '400',
+    letterSpacing: 0,
+    // In a browser the value's line height around a smaller font makes the line taller. Phones keep
+    // it, because on Android a nested line height replaces the outer one and clips the digits.
+    ...Platform.select({ web: { lineHeight: 15 } }),
+  },
+});
