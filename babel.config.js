@@ -1,1 +1,5 @@
-module.exports = { presets: ['module:@react-native/babel-preset'] };
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  // @streamparser/json uses `export * as`, which the preset does not transform.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
+};
