@@ -19,7 +19,8 @@ function createPickedFile(file: File): PickedFile {
     readText: () => file.text(),
     async readTextChunks(onChunk) {
       const decoder = new TextDecoder('utf-8', { fatal: true });
-      onChunk(decoder.decode(await file.arrayBuffer()), file.size);
+      onChunk(decoder.decode(await file.arrayBuffer(), { stream: true }), file.size);
+      decoder.decode();
     },
     release: async () => {},
   };

@@ -127,8 +127,9 @@ async function createPickedFile({ uri, name, size }: DocumentPickerResponse): Pr
       for (let start = 0; start < copySize; start += CHUNK_BYTE_LENGTH) {
         const end = Math.min(start + CHUNK_BYTE_LENGTH, copySize);
         const bytes = fromBase64(await read(path, end - start, start, 'base64'));
-        onChunk(decoder.decode(bytes, { stream: end < copySize }), end);
+        onChunk(decoder.decode(bytes, { stream: true }), end);
       }
+      decoder.decode();
     },
     async release() {
       if (copyPath) {

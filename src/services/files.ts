@@ -19,7 +19,8 @@ export interface PickedFile {
   readText(): Promise<string>;
   /**
    * Decodes the file as UTF-8 without its BOM, and passes each chunk with the number of bytes read
-   * so far. Rejects with a `TypeError` for invalid bytes, and with whatever `onChunk` throws.
+   * so far. Rejects with whatever `onChunk` throws, and with a `TypeError` for invalid bytes; for an
+   * incomplete last character that happens after the last chunk.
    */
   readTextChunks(onChunk: (text: string, readByteCount: number) => void): Promise<void>;
   /** Deletes the app's own copy, if the platform made one. */

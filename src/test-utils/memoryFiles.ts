@@ -14,8 +14,9 @@ export function createPickedFile(name, content, overrides = {}) {
       const decoder = new TextDecoder('utf-8', { fatal: true });
       for (let start = 0; start < bytes.length; start += CHUNK_BYTE_LENGTH) {
         const end = Math.min(start + CHUNK_BYTE_LENGTH, bytes.length);
-        onChunk(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }), end);
+        onChunk(decoder.decode(bytes.subarray(start, end), { stream: true }), end);
       }
+      decoder.decode();
     },
     release: async () => {},
     ...overrides,

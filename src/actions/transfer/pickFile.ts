@@ -35,17 +35,21 @@ export async function streamFileText(
   onChunk: (text: string) => void,
 ): Promise<void> {
   reportProgress(monitor, 0);
+  let readRatio = 0;
   try {
     await file.readTextChunks((text, readByteCount) => {
       onChunk(text);
-      reportProgress(monitor, readByteCount / Math.max(file.byteLength, readByteCount, 1));
+      readRatio = readByteCount / Math.max(file.byteLength, readByteCount, 1);
+      reportProgress(monitor, readRatio);
     });
   } catch (cause) {
     if (cause instanceof FileError || cause instanceof TransferCancelledError) {
       throw cause;
     }
-    const code = (cause as Error).name === 'TypeError' ? 'notUtf8' : 'unreadable';
-    throw new FileError({ code }, { cause });
+    if ((cause as Error).name !== 'TypeError') {
+      throw new FileError({ code: 'unreadable' }, { cause });
+    }
+    throw new FileError({ code: readRatio === 1 ? 'truncated' : 'notUtf8' }, { cause });
   }
 }
 

@@ -70,16 +70,15 @@ export function formatBackupHead(
 
 export const BACKUP_TAIL = ']}\n';
 
-/** Empty optional fields are omitted, because entries make up nearly all of the file's size. */
 function formatEntry(entry: EntryRecord): string {
   return JSON.stringify({
     id: entry.id,
     parameterId: entry.parameterId,
     timestamp: formatIsoTimestamp(entry),
     dateOnly: entry.dateOnly || undefined,
-    numValue: entry.numValue ?? undefined,
-    textValue: entry.textValue ?? undefined,
-    note: entry.note ?? undefined,
+    numValue: entry.numValue,
+    textValue: entry.textValue,
+    note: entry.note,
     createdAt: formatIsoInstant(entry.createdAt),
     updatedAt: formatIsoInstant(entry.updatedAt),
   });
