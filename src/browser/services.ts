@@ -3,6 +3,7 @@ import { browserClock, browserFlags, getBrowserLocale } from './device';
 import { browserDialogFocus } from './dialogFocus';
 import { browserFiles } from './files';
 import { browserPickers } from './pickers';
+import { printHtml } from './printHtml';
 import { createWorkerSqlDriver } from './sql/workerSqlDriver';
 
 export function createBrowserServices(): Services {
@@ -14,5 +15,6 @@ export function createBrowserServices(): Services {
     files: browserFiles,
     pickers: browserPickers,
     dialogFocus: browserDialogFocus,
+    printHtml,
   };
 }

@@ -64,3 +64,9 @@ input[inputmode='none']:focus-visible,
   opacity: 0;
   cursor: pointer;
 }
+
+.print-frame {
+  position: fixed;
+  top: 0;
+  visibility: hidden;
+}

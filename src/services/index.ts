@@ -18,6 +18,8 @@ export interface Services {
   dialogFocus?: DialogFocus;
   /** Themes what the system draws for the app: dialogs, menus and the navigation bar. */
   applySystemTheme?(theme: ThemePreference): void;
+  /** Opens the print dialog for a complete HTML document. */
+  printHtml?(html: string): void;
   billing?: BillingService;
   widgets?: WidgetHost;
 }
