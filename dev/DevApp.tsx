@@ -8,6 +8,7 @@ import { PaletteProvider } from '../src/context/theme';
 import { DARK_PALETTE, RADIUS, SPACE } from '../src/theme';
 import type { DevTools } from './devTools';
 import { DevPanel } from './panel/DevPanel';
+import { NotificationOverlay } from './reminders/NotificationOverlay';
 
 const PHONE_WIDTH = 390;
 const PANEL_WIDTH = 380;
@@ -27,6 +28,7 @@ export function DevApp({ devTools, fillsWindow }: DevAppProps) {
     <View style={[styles.root, isWide && styles.wideRoot]}>
       <View style={isWide ? styles.phoneFrame : styles.fill}>
         <App services={devTools.services} />
+        <NotificationOverlay devTools={devTools} />
       </View>
       <PaletteProvider preference="dark">
         {isWide || isPanelOpen ? (

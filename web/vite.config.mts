@@ -24,6 +24,7 @@ const progressiveWebAppPlugin = VitePWA({
     skipWaiting: true,
     clientsClaim: true,
     globPatterns: ['**/*.{html,js,css,wasm,woff2,svg,png}'],
+    importScripts: ['notificationClick.js'],
     globIgnores: ['404.html'],
   },
   manifest: {

@@ -1,5 +1,6 @@
 import type { DevTools } from '../devTools';
 import { BillingSection } from './BillingSection';
+import { ReminderSection } from './ReminderSection';
 import { SampleDataSection } from './SampleDataSection';
 import { WidgetSection } from './WidgetSection';
 
@@ -8,6 +9,7 @@ export function DevPanel({ devTools }: { devTools: DevTools }) {
     <>
       <SampleDataSection devTools={devTools} />
       <BillingSection devTools={devTools} />
+      <ReminderSection devTools={devTools} />
       <WidgetSection devTools={devTools} />
     </>
   );

@@ -11,6 +11,7 @@ export async function finishErase({ store, services }: ActionContext): Promise<b
     await Promise.all([
       services.flags.clear(),
       services.files.deleteTemporaryFiles(),
+      services.reminders?.cancelAll(),
       services.widgets?.clear(),
       // VACUUM returns the zeroed pages to the file system; it cannot run in a transaction.
       store.read(db => db.execute('VACUUM')),

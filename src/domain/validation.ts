@@ -12,6 +12,7 @@ export type Violation =
       code: 'maxBelowMin' | 'rangeHasNoValue' | 'optionsRequired' | 'optionRepeated' | 'typeLocked';
     }
   | { code: 'proRequired' | 'goalUnsupported' | 'targetNotPositive' | 'endBeforeStart' }
+  | { code: 'weekdayRequired' }
   | { code: 'textTooLong'; maxLength: number }
   | ({ code: 'outOfRange' } & Pick<Parameter, 'min' | 'max' | 'duration'>);
 

@@ -10,6 +10,7 @@ import {
 import { nativeFiles } from './files';
 import { androidPickers } from './pickers/androidPickers';
 import { iosPickers } from './pickers/iosPickers';
+import { createNotifeeScheduler } from './reminders/scheduler';
 import { nativeSqlDriver } from './sqlDriver';
 import { createNativeWidgetHost } from './widgetHost';
 
@@ -23,6 +24,7 @@ export function createNativeServices(): Services {
     pickers: Platform.OS === 'ios' ? iosPickers : androidPickers,
     haptics: nativeHaptics,
     applySystemTheme,
+    reminders: createNotifeeScheduler(nativeClock, nativeFlags),
     widgets: createNativeWidgetHost(),
   };
 }

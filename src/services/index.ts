@@ -3,6 +3,7 @@ import type { BillingService } from './billing';
 import type { Clock, DeviceLocale, DialogFocus, FlagStore, Haptics } from './device';
 import type { FileService } from './files';
 import type { Pickers } from './pickers';
+import type { ReminderScheduler } from './reminders';
 import type { SqlDriver } from './sql';
 import type { WidgetHost } from './widgets';
 
@@ -21,5 +22,6 @@ export interface Services {
   /** Opens the print dialog for a complete HTML document. */
   printHtml?(html: string): void;
   billing?: BillingService;
+  reminders?: ReminderScheduler;
   widgets?: WidgetHost;
 }

@@ -22,6 +22,7 @@ export const violations = {
   goalUnsupported: 'Choose a number, yes/no or rating parameter',
   targetNotPositive: 'Enter a target above 0',
   endBeforeStart: 'Choose an end date on or after the start date',
+  weekdayRequired: 'Choose at least one day',
   recordMissing: 'This has been deleted',
   parameterLimit: 'The free version tracks up to 10 parameters. Archive one, or get Pro.',
 };

@@ -2,14 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '../../components/controls/Chip';
 import { SearchField } from '../../components/controls/TextField';
 import { useCatalog } from '../../context/catalog';
+import { toggleItem } from '../../domain/lists';
 import { EMPTY_LOG_FILTER } from '../../domain/logFilter';
 import type { LogFilterState } from './useLogFilter';
 
 const MAX_PARAMETER_COUNT_WITHOUT_SEARCH = 10;
-
-function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
-}
 
 export function LogFilterBar({ state }: { state: LogFilterState }) {
   const { t } = useTranslation();

@@ -4,6 +4,11 @@
     <!-- The release manifest removes this permission. -->
     <uses-permission android:name="android.permission.INTERNET" />
 
+    <!-- Reminders: showing them, firing on the minute, and re-arming them after a restart. -->
+    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
+    <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
+
     <!-- react-native-fs merges these in; the app reaches shared files through system pickers only. -->
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
