@@ -1,0 +1,35 @@
+import {
+  createBinaryFileError,
+  MAX_SPREADSHEET_MEGABYTES,
+} from '../../domain/spreadsheet/fileError';
+import { parseTable, type TableRow } from '../../domain/spreadsheet/table';
+import { FileError } from '../../domain/transfer/fileError';
+import type { PickedFile } from '../../services/files';
+import type { ActionContext } from '../actionContext';
+import { createPhaseMonitor, type TransferMonitor } from '../transfer/monitor';
+import { pickAndReadFile, readFileText } from '../transfer/pickFile';
+import { createCheckpoint } from './checkpoint';
+
+export interface SpreadsheetFile {
+  name: string;
+  rows: TableRow[];
+}
+
+/** Resolves to `null` when the user cancels the picker. */
+export function pickSpreadsheet(
+  context: ActionContext,
+  monitor: TransferMonitor,
+): Promise<SpreadsheetFile | null> {
+  async function readFile(file: PickedFile): Promise<SpreadsheetFile> {
+    const text = await readFileText(file, createPhaseMonitor(monitor, 0, 0.3)).catch(error => {
+      const isBinary = error instanceof FileError && error.problem.code === 'notUtf8';
+      throw isBinary ? createBinaryFileError(file.name) : error;
+    });
+    const checkpoint = createCheckpoint(
+      createPhaseMonitor(monitor, 0.3, 1),
+      context.services.clock,
+    );
+    return { name: file.name, rows: await parseTable(file.name, text, checkpoint) };
+  }
+  return pickAndReadFile(context, readFile, MAX_SPREADSHEET_MEGABYTES);
+}

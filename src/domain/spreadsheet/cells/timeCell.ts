@@ -1,0 +1,56 @@
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../time';
+
+export interface TimeOfDay {
+  msOfDay: number;
+  /** Minutes east of UTC. `utc` fixes the instant but says nothing about the local clock. */
+  offset: number | 'utc' | null;
+}
+
+const CLOCK = /^(\d{1,2})(?:(?:[:.]|\s?h\s?)([0-5]\d)(?:[:.]([0-5]\d)(?:[.,](\d+))?)?)?\s*(.*)$/i;
+const MERIDIEM = /^([ap])\.?\s?m\b\.?\s*(.*)$/i;
+// A zone name may follow the offset: "+01:00[Europe/Berlin]", "GMT+0100 (CET)".
+const OFFSET = /^(?:gmt|utc)?\s*([+-])(0?\d|1[0-4])(?::?([0-5]\d))?(?:\s*[[(].*)?$/i;
+const UTC_SUFFIX = /^(?:z|utc)$/i;
+// Abbreviations such as CST name several offsets, so the time is taken as written.
+const LOCAL_SUFFIX = /^(?:|h|hrs?|uhr|uur|[a-z]{2,3}t|mes?z)$/i;
+
+/** Parses `7:05`, `19:05:30.250`, `7.05`, `7h05` or `7 pm`, each with an optional UTC offset. */
+export function parseTimeOfDay(text: string): TimeOfDay | null {
+  const [, hourText, minutes, seconds = '0', fraction = '', suffix = ''] = CLOCK.exec(text) ?? [];
+  const [, meridiem, zoneText = suffix] = MERIDIEM.exec(suffix) ?? [];
+  if (hourText === undefined || (minutes === undefined && meridiem === undefined)) {
+    return null;
+  }
+  let hours = Number(hourText);
+  if (meridiem !== undefined) {
+    const isAfternoon = meridiem.toLowerCase() === 'p';
+    if (hours > (isAfternoon ? 23 : 12)) {
+      return null;
+    }
+    hours = (hours % 12) + (isAfternoon ? 12 : 0);
+  }
+  const msOfDay =
+    hours * MS_PER_HOUR +
+    Number(minutes ?? 0) * MS_PER_MINUTE +
+    Number(seconds) * 1000 +
+    Number(fraction.padEnd(3, '0').slice(0, 3));
+  if (msOfDay > MS_PER_DAY) {
+    return null;
+  }
+  if (LOCAL_SUFFIX.test(zoneText)) {
+    return { msOfDay, offset: null };
+  }
+  if (UTC_SUFFIX.test(zoneText)) {
+    return { msOfDay, offset: 'utc' };
+  }
+  const [, sign, offsetHours, offsetMinutes = '0'] = OFFSET.exec(zoneText) ?? [];
+  if (sign === undefined) {
+    return null;
+  }
+  const magnitude = Number(offsetHours) * 60 + Number(offsetMinutes);
+  return { msOfDay, offset: sign === '-' ? 0 - magnitude : magnitude };
+}
+
+export function hasMeridiem(text: string): boolean {
+  return /\d\s*[ap]\.?\s?m\b/i.test(text);
+}

@@ -1,0 +1,57 @@
+// The preview holds every cell in memory. A million exported entries take about 50 MB.
+export const MAX_SPREADSHEET_MEGABYTES = 100;
+export const MAX_LINE_COUNT = 2_000_000;
+export const MAX_COLUMN_COUNT = 250;
+
+const SIGNATURE_LENGTH = 1000;
+
+/** Each reason has a message under the same key in the `spreadsheet.fileErrors` strings. */
+type FileErrorReason =
+  | 'empty'
+  | 'workbook'
+  | 'archive'
+  | 'json'
+  | 'otherFormat'
+  | 'notUtf8'
+  | 'oneColumn'
+  | 'noDateColumn'
+  | 'datesInHeader'
+  | 'noValues'
+  | 'misalignedHeader'
+  | 'tooManyLines'
+  | 'tooManyColumns';
+
+/** The file as a whole cannot be imported. */
+export class SpreadsheetFileError extends Error {
+  constructor(readonly reason: FileErrorReason) {
+    super(`Cannot read the spreadsheet: ${reason}`);
+    this.name = 'SpreadsheetFileError';
+  }
+}
+
+/** The error for a file whose bytes are not UTF-8 text. */
+export function createBinaryFileError(fileName: string): SpreadsheetFileError {
+  if (/\.(?:xls[xmb]?|ods|numbers)$/i.test(fileName)) {
+    return new SpreadsheetFileError('workbook');
+  }
+  if (/\.(?:zip|gz|tgz|7z|rar)$/i.test(fileName)) {
+    return new SpreadsheetFileError('archive');
+  }
+  const isOtherFormat = /\.(?:pdf|docx?|png|jpe?g|heic|webp|fit|db|daylio)$/i.test(fileName);
+  return new SpreadsheetFileError(isOtherFormat ? 'otherFormat' : 'notUtf8');
+}
+
+/** Rejects the text files that are picked in place of a CSV. */
+export function assertDelimitedText(fileName: string, text: string): void {
+  const prefix = text.slice(0, SIGNATURE_LENGTH).trimStart();
+  // UTF-16 without a BOM is valid UTF-8 with a U+0000 beside each ASCII character.
+  if (prefix.includes('\0')) {
+    throw createBinaryFileError(fileName);
+  }
+  if (/^(?:\{\s*"|\[\s*[[{])/.test(prefix)) {
+    throw new SpreadsheetFileError('json');
+  }
+  if (/^(?:%PDF|<\?xml|<!doctype|<html|<table|\{\\rtf)/i.test(prefix)) {
+    throw new SpreadsheetFileError('otherFormat');
+  }
+}

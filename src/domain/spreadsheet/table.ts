@@ -1,0 +1,130 @@
+import { greatest } from 'd3-array';
+import Papa from 'papaparse';
+import { isDateText } from './cells/dateCell';
+import type { ProgressCheckpoint } from './checkpoint';
+import { assertDelimitedText, MAX_LINE_COUNT, SpreadsheetFileError } from './fileError';
+
+export interface TableRow {
+  /** The line of the file on which the row starts, counted from 1. */
+  lineNumber: number;
+  /** Trimmed. At least one is not empty. */
+  cells: string[];
+  hasQuoteError: boolean;
+}
+
+interface CsvRecord extends Omit<TableRow, 'lineNumber'> {
+  /** The record's source, with its line end. */
+  text: string;
+}
+
+// On a tie the earlier one wins, because a comma also occurs inside numbers and dates.
+const DELIMITERS = ['\t', ';', '|', ','];
+const DELIMITER_DECLARATION = /^"?sep=(.)"?[,;\t]*(?=\n)/i;
+const DELIMITER_SAMPLE_LENGTH = 20_000;
+const CHUNK_LENGTH = 100_000;
+
+function countLineEnds(text: string): number {
+  let count = 0;
+  for (let index = text.indexOf('\n'); index >= 0; index = text.indexOf('\n', index + 1)) {
+    count += 1;
+  }
+  return count;
+}
+
+/** Papa Parse's own guess counts fields, so title rows and decimal commas mislead it. */
+function detectDelimiter(text: string): string {
+  const sample = text.trimStart().slice(0, DELIMITER_SAMPLE_LENGTH);
+  const scoreDelimiter = (delimiter: string) => {
+    const { data } = Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: 100 });
+    const splitRows = data.filter(cells => cells.length > 1);
+    const datedRows = splitRows.filter(cells => cells.some(cell => isDateText(cell.trim())));
+    return splitRows.length + datedRows.length;
+  };
+  return greatest(DELIMITERS, scoreDelimiter) ?? ',';
+}
+
+/** Papa Parse recognizes a quoted cell only if its quote directly follows the delimiter. */
+function removePaddingBeforeQuotes(text: string, delimiter: string): string {
+  if (!text.includes(' "')) {
+    return text;
+  }
+  const quotedCell = new RegExp(`(^|[\\${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
+  return text.replace(quotedCell, '$1$2');
+}
+
+function parseRecords(text: string, delimiter: string): CsvRecord[] {
+  const records: CsvRecord[] = [];
+  let startIndex = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors, meta }) {
+      if (meta.cursor > startIndex) {
+        records.push({
+          text: text.slice(startIndex, meta.cursor),
+          cells: data.map(cell => cell.trim()),
+          hasQuoteError: errors.length > 0,
+        });
+      }
+      startIndex = meta.cursor;
+    },
+  });
+  return records.filter(record => record.text !== '');
+}
+
+/** An unbalanced quote absorbs the following lines, which are recovered by parsing each alone. */
+function isolateQuoteError(record: CsvRecord, delimiter: string): CsvRecord[] {
+  if (!record.hasQuoteError) {
+    return [record];
+  }
+  const lines = record.text.replace(/\n$/, '').split('\n');
+  return lines.flatMap(line => parseRecords(`${line}\n`, delimiter));
+}
+
+/** The complete records in about CHUNK_LENGTH characters from `startIndex`; at least one. */
+function parseChunk(text: string, startIndex: number, delimiter: string): CsvRecord[] {
+  const endIndex = text.indexOf('\n', startIndex + CHUNK_LENGTH) + 1 || text.length;
+  const records = parseRecords(text.slice(startIndex, endIndex), delimiter);
+  const mayEndInsideCell = endIndex < text.length && records.length > 1;
+  return mayEndInsideCell ? records.slice(0, -1) : records;
+}
+
+/** Splits the text of a CSV or TSV file into its non-empty rows. */
+export async function parseTable(
+  fileName: string,
+  fileText: string,
+  checkpoint: ProgressCheckpoint,
+): Promise<TableRow[]> {
+  assertDelimitedText(fileName, fileText);
+  // Concatenated files have a BOM at each start.
+  const normalizedText = fileText.replace(/\r\n?/g, '\n').replace(/^\uFEFF+/gm, '');
+  if (countLineEnds(normalizedText) > MAX_LINE_COUNT) {
+    throw new SpreadsheetFileError('tooManyLines');
+  }
+  const declaredDelimiter = DELIMITER_DECLARATION.exec(normalizedText)?.[1];
+  const delimiter = declaredDelimiter ?? detectDelimiter(normalizedText);
+  const text = removePaddingBeforeQuotes(
+    `${normalizedText.replace(DELIMITER_DECLARATION, '')}\n`,
+    delimiter,
+  );
+
+  const rows: TableRow[] = [];
+  let lineNumber = 1;
+  let startIndex = 0;
+  while (startIndex < text.length) {
+    for (const record of parseChunk(text, startIndex, delimiter)) {
+      startIndex += record.text.length;
+      for (const { text: rowText, cells, hasQuoteError } of isolateQuoteError(record, delimiter)) {
+        if (cells.some(Boolean)) {
+          rows.push({ lineNumber, cells, hasQuoteError });
+        }
+        lineNumber += countLineEnds(rowText);
+      }
+    }
+    await checkpoint(startIndex / text.length);
+  }
+  if (!rows.some(row => row.cells.length > 1)) {
+    throw new SpreadsheetFileError(rows.length === 0 ? 'empty' : 'oneColumn');
+  }
+  return rows;
+}
