@@ -1,7 +1,9 @@
-import { corrcoeff, mean, normal, studentt, variance, welchDof } from 'jstat';
+import { rollups, sort } from 'd3-array';
+import { corrcoeff, mean, normal, rank, studentt, variance, welchDof } from 'jstat';
 import { getVarianceInflation } from './association';
 
 const UPPER_QUANTILE = 0.975;
+const BIN_COUNT = 4;
 
 /** A 95% confidence interval. */
 interface ConfidenceInterval {
@@ -75,4 +77,22 @@ export function correlateValues(
     lowerBound: Math.tanh(Math.atanh(correlation) - margin),
     upperBound: Math.tanh(Math.atanh(correlation) + margin),
   };
+}
+
+/** The means of factor and outcome in each quarter of the factor's values, in ascending order. */
+export function listBinnedMeans({ factorValues, outcomeValues }: CorrelationEvidence) {
+  const points = rank(factorValues).map((factorRank, index) => ({
+    binIndex: Math.ceil((factorRank * BIN_COUNT) / factorValues.length),
+    factor: factorValues[index] ?? 0,
+    outcome: outcomeValues[index] ?? 0,
+  }));
+  const bins = rollups(
+    points,
+    binPoints => ({
+      factorMean: mean(binPoints.map(({ factor }) => factor)),
+      outcomeMean: mean(binPoints.map(({ outcome }) => outcome)),
+    }),
+    ({ binIndex }) => binIndex,
+  );
+  return sort(bins, ([binIndex]) => binIndex).map(([, means]) => means);
 }

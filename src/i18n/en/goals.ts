@@ -72,7 +72,7 @@ export const goals = {
     target: 'Target',
     targetWithUnit: 'Target ({{unit}})',
     durationUnit: 'h:mm',
-    targetHint: 'Measured by the {{period}}’s {{method}}',
+    targetHint: 'Each {{period}} is measured by: {{method}}',
     period: 'Period',
     periods: { day: 'Each day', week: 'Each week', month: 'Each month' },
     start: 'Starts',

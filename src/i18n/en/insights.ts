@@ -62,6 +62,7 @@ export const insights = {
       'Across {{dayCount}} days, {{outcome}} tended to be {{tendency}} when {{factor}} was higher the day before.',
     tendencies: { up: 'higher', down: 'lower' },
     name: 'Correlation',
+    lineKey: '— Average',
     verticalAxis: '↑ {{name}}',
     horizontalAxis: '{{name}} →',
   },

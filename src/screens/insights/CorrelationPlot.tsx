@@ -9,8 +9,9 @@ import { createValueScale } from '../../components/charts/builders/valueScale';
 import type { ChartSpec } from '../../components/charts/geometry/types';
 import { SeriesChart } from '../../components/charts/SeriesChart';
 import { useFormatter } from '../../context/formatter';
-import type { CorrelationEvidence } from '../../domain/insights/evidence';
+import { type CorrelationEvidence, listBinnedMeans } from '../../domain/insights/evidence';
 import { joinCaption } from '../../i18n/valueFormat';
+import { SPACE } from '../../theme';
 import type { Parameter } from '../../types';
 
 const PLOT_HEIGHT = 150;
@@ -31,6 +32,11 @@ export function CorrelationPlot({ evidence, factor, outcome, summary }: Correlat
       factorValues.map((x, index) => ({ start: x, end: x, value: outcomeValues[index] ?? 0 })),
       ({ start }) => start,
     );
+    const trend = listBinnedMeans(evidence).map(({ factorMean, outcomeMean }) => ({
+      start: factorMean,
+      end: factorMean,
+      value: outcomeMean,
+    }));
     return {
       mark: 'scatter',
       xAxis: createNumberAxis(
@@ -38,7 +44,11 @@ export function CorrelationPlot({ evidence, factor, outcome, summary }: Correlat
         createValueScale(factor, factor.aggregation, formatter),
       ),
       series: [
-        { ...createSeries(outcome, outcome.aggregation, points, formatter), color: factor.color },
+        {
+          ...createSeries(outcome, outcome.aggregation, points, formatter),
+          color: factor.color,
+          trend,
+        },
       ],
     };
   }, [evidence, factor, formatter, outcome]);
@@ -51,11 +61,19 @@ export function CorrelationPlot({ evidence, factor, outcome, summary }: Correlat
         {t('insights.correlation.verticalAxis', { name: formatAxisName(outcome) })}
       </AppText>
       <SeriesChart spec={spec} height={PLOT_HEIGHT} legendPosition="hidden" summary={summary} />
-      <AppText variant="micro" tone="normal" style={styles.horizontalAxis}>
-        {t('insights.correlation.horizontalAxis', { name: formatAxisName(factor) })}
-      </AppText>
+      <View style={styles.footer}>
+        <AppText variant="micro" tone="quiet">
+          {t('insights.correlation.lineKey')}
+        </AppText>
+        <AppText variant="micro" tone="normal" style={styles.horizontalAxis}>
+          {t('insights.correlation.horizontalAxis', { name: formatAxisName(factor) })}
+        </AppText>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ horizontalAxis: { textAlign: 'right' } });
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', gap: SPACE.md },
+  horizontalAxis: { flex: 1, textAlign: 'right' },
+});

@@ -4,6 +4,7 @@ import { createValueScale } from '../../components/charts/builders/valueScale';
 import type { Shape } from '../../components/charts/geometry/types';
 import { ShapeCanvas } from '../../components/charts/ShapeCanvas';
 import { useMeasuredWidth } from '../../components/charts/useMeasuredWidth';
+import { ColorDot } from '../../components/ColorDot';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ValueText } from '../../components/ValueText';
 import { useFormatter } from '../../context/formatter';
@@ -48,6 +49,7 @@ export function GroupComparison({ evidence, measure, texts, color }: GroupCompar
               <AppText variant="captionBold" tone="normal" style={styles.label}>
                 {texts[key].label}
               </AppText>
+              {layout && <ColorDot color={palette.textStrong} />}
               <ValueText value={texts[key].mean} />
             </View>
             {layout ? (
@@ -70,6 +72,6 @@ export function GroupComparison({ evidence, measure, texts, color }: GroupCompar
 const styles = StyleSheet.create({
   groups: { gap: SPACE.sm },
   group: { gap: SPACE.xs },
-  header: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   label: { flex: 1 },
 });

@@ -45,7 +45,7 @@ export function createHistogramLayout(
     const meanDot = createDotsPath([{ x: getX(group.mean), y: BASELINE_Y }], MEAN_DOT_RADIUS + 1);
     return [
       { kind: 'path', d: baseline, stroke: palette.hairline, strokeWidth: 1 },
-      { kind: 'path', d: bars.join(''), fill: color, opacity: 0.55 },
+      { kind: 'path', d: bars.join(''), fill: color, opacity: 0.8 },
       { kind: 'path', d: meanDot, fill: palette.textStrong, stroke: palette.card, strokeWidth: 2 },
     ];
   }

@@ -65,7 +65,9 @@ function listDataShapes(
   const { points, trend } = plot;
   const color = getReadableColor(plot.series.color, palette);
   if (layout.mark === 'scatter') {
-    return [{ kind: 'path', d: createDotsPath(points, 3), fill: color, opacity: 0.65 }];
+    const dots: Shape = { kind: 'path', d: createDotsPath(points, 3), fill: color, opacity: 0.65 };
+    const d = createLinePath(trend);
+    return d ? [dots, { kind: 'path', d, stroke: palette.textStrong, strokeWidth: 2 }] : [dots];
   }
   if (isBarMark(layout.mark)) {
     const d = points

@@ -7,7 +7,7 @@ import { useCatalog } from '../../../context/catalog';
 import { useFormatter } from '../../../context/formatter';
 import { createThemedStyles } from '../../../context/theme';
 import type { GoalOutcome } from '../../../domain/goals';
-import { applyOpacity, RADIUS, SPACE } from '../../../theme';
+import { applyOpacity, DARK_PALETTE, RADIUS, SPACE } from '../../../theme';
 
 const MARK_SIZE = 28;
 const OUTCOME_ICONS = { met: 'check', missed: 'close', pending: 'clock', empty: 'minus' } as const;
@@ -82,7 +82,7 @@ const useStyles = createThemedStyles(palette => ({
     height: MARK_SIZE,
     borderRadius: RADIUS.pill,
   },
-  met: { backgroundColor: applyOpacity(palette.gold, 0.16) },
+  met: { backgroundColor: applyOpacity(DARK_PALETTE.gold, 0.24) },
   missed: { backgroundColor: palette.control },
   pending: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.textQuiet },
   empty: { borderWidth: 1, borderColor: palette.hairline },
