@@ -10,13 +10,14 @@ interface ValueTextProps {
 
 /** A value with its unit in small, quiet text. */
 export function ValueText({ value, variant = 'subheading', numberOfLines }: ValueTextProps) {
-  const unitSuffix = value.unit && ` ${value.unit}`;
+  // The space belongs to the value, so that it grows with it.
+  const valueText = value.unit ? `${value.text} ` : value.text;
   return (
     <AppText variant={variant} numberOfLines={numberOfLines}>
-      {value.text}
-      {unitSuffix ? (
+      {valueText}
+      {value.unit ? (
         <AppText variant={variant} tone="quiet" style={styles.unit}>
-          {unitSuffix}
+          {value.unit}
         </AppText>
       ) : null}
     </AppText>

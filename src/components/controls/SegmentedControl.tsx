@@ -62,7 +62,7 @@ const useStyles = createThemedStyles(palette => ({
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: SPACE.xs / 2,
     borderRadius: RADIUS.control - 3,
   },
   selectedThumb: { backgroundColor: palette.control },
