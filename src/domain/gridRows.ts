@@ -1,32 +1,44 @@
+import { sum } from 'd3-array';
+
+const MAX_FINAL_SPAN = 2;
+
 export interface GridCell<Item> {
   item: Item;
   /** The number of columns that the cell covers. */
   span: number;
 }
 
-/**
- * Fills rows with `items` in order. When an item does not fit, the cell before it grows to close
- * the row, so only the last row can be incomplete.
- */
+/** Widens the last cell of `row` by the unused columns, up to `maxSpan`. */
+function fillRow<Item>(
+  row: GridCell<Item>[],
+  columnCount: number,
+  maxSpan: number,
+): GridCell<Item>[] {
+  const freeColumnCount = columnCount - sum(row, cell => cell.span);
+  return row.map((cell, index) =>
+    index < row.length - 1
+      ? cell
+      : { ...cell, span: Math.min(cell.span + freeColumnCount, maxSpan) },
+  );
+}
+
+/** Distributes `items` over rows in order and without holes. Only the last row can be incomplete. */
 export function packGridRows<Item>(
   items: readonly Item[],
   columnCount: number,
-  getMinSpan: (item: Item) => number,
+  getMinSpan: (item: Item) => 1 | 2,
 ): GridCell<Item>[][] {
   const rows: GridCell<Item>[][] = [];
-  let freeColumnCount = 0;
   for (const item of items) {
-    const span = Math.min(getMinSpan(item), columnCount);
-    if (span > freeColumnCount) {
-      const lastCell = rows.at(-1)?.at(-1);
-      if (lastCell) {
-        lastCell.span += freeColumnCount;
-      }
-      rows.push([]);
-      freeColumnCount = columnCount;
+    const cell = { item, span: Math.min(getMinSpan(item), columnCount) };
+    const row = rows.at(-1);
+    if (row && sum([...row, cell], ({ span }) => span) <= columnCount) {
+      row.push(cell);
+    } else {
+      rows.push([cell]);
     }
-    rows.at(-1)?.push({ item, span });
-    freeColumnCount -= span;
   }
-  return rows;
+  return rows.map(row =>
+    fillRow(row, columnCount, row === rows.at(-1) ? MAX_FINAL_SPAN : columnCount),
+  );
 }

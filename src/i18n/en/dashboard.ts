@@ -1,7 +1,7 @@
 export const dashboard = {
   welcome: {
     title: 'Track what matters to you',
-    message: 'Weight, sleep, mood or any measure of your own. It all stays on this device.',
+    message: 'Log weight, sleep, mood or any measure of your own. Everything stays on this device.',
     create: 'Create your first parameter',
     starters: 'Or start from an idea',
   },

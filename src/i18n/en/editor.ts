@@ -30,7 +30,7 @@ export const editor = {
     historyHint:
       'Renaming an option renames it in your entries. A removed one stays in your history.',
   },
-  aggregation: 'Sum up a day, week or month as',
+  aggregation: 'Summarise a day, week or month by',
   aggregationHints: {
     avg: 'The mean of the entries. Suits weight, sleep or mood.',
     sum: 'All entries added up. Suits water, steps or distance.',
@@ -90,7 +90,7 @@ export const editor = {
     workouts: ['Run', 'Walk', 'Bike', 'Gym'],
   },
   bloodPressure: {
-    message: 'Three parameters in one group, so that a reading is one sheet and one Save.',
+    message: 'Three parameters in one group, so that you can log a whole reading at once.',
     systolic: 'Systolic',
     diastolic: 'Diastolic',
     pulse: 'Pulse',

@@ -21,6 +21,36 @@ function GoalBar({ goal, parameter, progress }: RunningGoal) {
   );
 }
 
+interface CardChartProps extends Pick<CardContent, 'parameter'> {
+  chart: NonNullable<CardContent['chart']>;
+}
+
+function CardChart({
+  parameter,
+  chart: { mark, range, isTrailing, buckets, trend },
+}: CardChartProps) {
+  const { t } = useTranslation();
+  const { today } = useCatalog();
+  // Without entries a line draws nothing, whereas bars draw a dash for each day.
+  const isEmpty = buckets.every(bucket => bucket.summary === null);
+  return (
+    <View>
+      <MiniChart
+        parameter={parameter}
+        mark={isEmpty ? 'bar' : mark}
+        buckets={buckets}
+        trend={trend}
+        today={today}
+      />
+      {isTrailing && (
+        <AppText variant="micro" tone="quiet">
+          {t('dashboard.card.trailingDays', { count: countDays(range) })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 interface CardBodyProps {
   card: CardContent;
   /** Puts the chart and the goal beside the figure instead of below it. */
@@ -49,20 +79,7 @@ export function CardBody({ card, isWide }: CardBodyProps) {
       </View>
       {(chart || goal) && (
         <View style={[styles.graphics, isWide && styles.wideGraphics]}>
-          {chart && (
-            <MiniChart
-              parameter={parameter}
-              mark={chart.mark}
-              buckets={chart.buckets}
-              trend={chart.trend}
-              today={today}
-            />
-          )}
-          {chart?.isTrailing && (
-            <AppText variant="micro" tone="quiet" style={styles.chartCaption}>
-              {t('dashboard.card.trailingDays', { count: countDays(chart.range) })}
-            </AppText>
-          )}
+          {chart && <CardChart parameter={parameter} chart={chart} />}
           {goal && !isFigureOfGoal && (
             <AppText variant="micro" tone="quiet">
               {goalLine}
@@ -81,5 +98,4 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   graphics: { gap: 6 },
   wideGraphics: { flex: 1, justifyContent: 'flex-end', paddingTop: SPACE.xxl },
-  chartCaption: { marginTop: -SPACE.sm },
 });

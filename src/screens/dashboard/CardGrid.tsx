@@ -17,7 +17,7 @@ const BOTTOM_PADDING = 88;
 type CardRow = GridCell<StoredCardContent>[];
 
 /** Five buttons of 44 points need two columns. */
-function getMinSpan({ quickValues }: StoredCardContent): number {
+function getMinSpan({ quickValues }: StoredCardContent): 1 | 2 {
   return quickValues?.kind === 'scale' ? 2 : 1;
 }
 
@@ -53,7 +53,6 @@ export function CardGrid({ content, emptyState, onLoadMore }: CardGridProps) {
   const header = (
     <View style={styles.header}>
       <TodayHero unloggedParameters={unloggedParameters} parameterCount={parameterCount} />
-      <BackupNudge />
     </View>
   );
   return (
@@ -62,6 +61,8 @@ export function CardGrid({ content, emptyState, onLoadMore }: CardGridProps) {
       keyExtractor={getRowKey}
       renderItem={renderRow}
       ListHeaderComponent={header}
+      ListFooterComponent={BackupNudge}
+      ListFooterComponentStyle={styles.cell}
       ListEmptyComponent={emptyState}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={RENDERED_VIEWPORT_COUNT}
@@ -78,7 +79,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg - CARD_GAP / 2,
     paddingBottom: BOTTOM_PADDING,
   },
-  header: { gap: CARD_GAP, padding: CARD_GAP / 2, paddingTop: 0 },
+  header: { padding: CARD_GAP / 2, paddingTop: 0 },
   row: { flexDirection: 'row' },
   cell: { padding: CARD_GAP / 2 },
 });

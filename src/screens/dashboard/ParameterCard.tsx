@@ -8,10 +8,14 @@ import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/icons/Icon';
 import { useCatalog } from '../../context/catalog';
 import { useReadableColor } from '../../context/theme';
+import { formatIsoDate } from '../../domain/time';
 import { applyOpacity, MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme';
 import { QuickValueButtons } from '../shared/QuickValueButtons';
 import type { QuickLog } from '../shared/useQuickLog';
 import { CardBody } from './CardBody';
+
+/** Leaves room for three buttons in a row on a 360-point phone. */
+const BUTTON_INSET = 6;
 
 interface ParameterCardProps {
   card: CardContent;
@@ -36,11 +40,10 @@ export const ParameterCard = memo(function InteractiveCard({
   const marksLatestValue = latestEntry?.day === today && quickValues?.kind !== 'amounts';
 
   function openDetail(): void {
-    // The latest value may be older than the card's period, so Detail then chooses its own.
-    navigation.navigate(
-      'ParameterDetail',
-      card.kind === 'latest' ? { parameterId } : { parameterId, period },
-    );
+    // The latest entry may be older than the card's period.
+    const scope =
+      card.kind === 'latest' && latestEntry ? { date: formatIsoDate(latestEntry.day) } : { period };
+    navigation.navigate('ParameterDetail', { parameterId, ...scope });
   }
 
   return (
@@ -81,9 +84,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
   body: { flexGrow: 1, padding: SPACE.md, borderRadius: RADIUS.card },
-  buttons: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm },
+  buttons: { paddingHorizontal: BUTTON_INSET, paddingBottom: BUTTON_INSET },
   sideButtons: { justifyContent: 'flex-end', paddingTop: MIN_TOUCH_SIZE },
-  quickButton: { paddingHorizontal: 2, borderRadius: RADIUS.card - 6 },
+  quickButton: { paddingHorizontal: 2, borderRadius: RADIUS.card - BUTTON_INSET },
   logButton: {
     position: 'absolute',
     top: 1,
