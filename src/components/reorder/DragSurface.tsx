@@ -10,8 +10,9 @@ import { CellContext } from './ReorderCell';
 
 // Shorter than the distance at which a scroll view takes over the touch.
 const IMMEDIATE_ACTIVATION = { minDistance: 5 };
-// A browser keeps vertical touch scrolling through `touchAction`, and a mouse needs no long press.
-const SCROLL_SAFE_ACTIVATION = Platform.OS === 'web' ? {} : { activateAfterLongPress: 250 };
+// A browser takes over a vertical touch within this distance, and a mouse needs no long press.
+const SCROLL_SAFE_ACTIVATION =
+  Platform.OS === 'web' ? { minDistance: 24 } : { activateAfterLongPress: 250 };
 
 interface DragSurfaceProps {
   label: string;

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useEffect, useState } from 'react';
+import { createContext, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { Animated } from 'react-native';
 import { useMotion } from '../../context/motion';
 import { createThemedStyles } from '../../context/theme';
@@ -36,15 +36,25 @@ export function ReorderCell({
   const { x, y } = getCellOrigin(layout, index);
   const [position] = useState(() => new Animated.ValueXY({ x, y }));
 
+  const slideToOrigin = useCallback(
+    () => Animated.timing(position, { ...motion, toValue: { x, y } }).start(),
+    [motion, position, x, y],
+  );
+
   useEffect(() => {
     if (!isDragged) {
-      Animated.timing(position, { ...motion, toValue: { x, y } }).start();
+      slideToOrigin();
     }
-  }, [isDragged, motion, position, x, y]);
+  }, [isDragged, slideToOrigin]);
 
   const controls: CellControls = {
-    ...handlers,
     startDrag: () => handlers.startDrag(index, position),
+    updateDrag: handlers.updateDrag,
+    endDrag(isCancelled) {
+      // A drag that ends before React renders its start never changes `isDragged`.
+      slideToOrigin();
+      handlers.endDrag(isCancelled);
+    },
     openMoveSheet: onOpenMoveSheet,
   };
   const frame = {

@@ -133,5 +133,10 @@ export function ReorderGrid<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingTop: 2, paddingBottom: SPACE.xxl },
+  content: {
+    gap: SPACE.lg,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: 2,
+    paddingBottom: 2 * SPACE.xxl,
+  },
 });

@@ -49,6 +49,7 @@ export const editor = {
   },
   group: 'Group',
   tags: 'Tags',
+  checkField: 'Not saved yet. Check “{{label}}” above.',
   created: '{{name}} created',
   saved: '{{name}} saved',
   archive: {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { CardContent } from '../../actions/dashboard';
 import type { RunningGoal } from '../../actions/goalProgress';
 import { AppText } from '../../components/AppText';
@@ -7,10 +7,11 @@ import { MiniChart } from '../../components/charts/MiniChart';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
+import { createThemedStyles } from '../../context/theme';
 import { countDays } from '../../domain/periods';
 import { SPACE } from '../../theme';
 import { useOutcomeColor } from '../shared/goals/useOutcomeColor';
-import { CardHeading } from './CardHeading';
+import { CardName, CardValue } from './CardHeading';
 import { formatCardChange, formatCardFigure } from './cardText';
 
 function GoalBar({ goal, parameter, progress }: RunningGoal) {
@@ -31,19 +32,20 @@ function CardChart({
 }: CardChartProps) {
   const { t } = useTranslation();
   const { today } = useCatalog();
-  // Without entries a line draws nothing, whereas bars draw a dash for each day.
-  const isEmpty = buckets.every(bucket => bucket.summary === null);
+  const styles = useStyles();
   return (
     <View>
-      <MiniChart
-        parameter={parameter}
-        mark={isEmpty ? 'bar' : mark}
-        buckets={buckets}
-        trend={trend}
-        today={today}
-      />
+      <View style={mark === 'line' && styles.baseline}>
+        <MiniChart
+          parameter={parameter}
+          mark={mark}
+          buckets={buckets}
+          trend={trend}
+          today={today}
+        />
+      </View>
       {isTrailing && (
-        <AppText variant="micro" tone="quiet">
+        <AppText variant="micro" tone="quiet" style={styles.chartCaption}>
           {t('dashboard.card.trailingDays', { count: countDays(range) })}
         </AppText>
       )}
@@ -60,6 +62,7 @@ interface CardBodyProps {
 /** Everything that a card shows, without its controls. */
 export function CardBody({ card, isWide }: CardBodyProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const formatter = useFormatter();
   const { today } = useCatalog();
   const { parameter, chart, goal } = card;
@@ -67,35 +70,40 @@ export function CardBody({ card, isWide }: CardBodyProps) {
   const goalLine = goal && formatter.formatGoalLine(goal);
   const isFigureOfGoal = card.kind !== 'latest' && goal?.goal.period === card.period;
   return (
-    <View style={[styles.body, isWide && styles.wideBody]}>
-      <View style={isWide && styles.column}>
-        <CardHeading parameter={parameter} value={value} />
-        <AppText variant="caption" tone="normal">
-          {isFigureOfGoal ? goalLine : caption}
-        </AppText>
-        <AppText variant="caption" tone="quiet" numberOfLines={2}>
-          {formatCardChange(card, { t, formatter, today })}
-        </AppText>
-      </View>
-      {(chart || goal) && (
-        <View style={[styles.graphics, isWide && styles.wideGraphics]}>
-          {chart && <CardChart parameter={parameter} chart={chart} />}
-          {goal && !isFigureOfGoal && (
-            <AppText variant="micro" tone="quiet">
-              {goalLine}
-            </AppText>
-          )}
-          {goal && <GoalBar {...goal} />}
+    <>
+      <CardName parameter={parameter} />
+      <View style={[styles.body, isWide && styles.wideBody]}>
+        <View style={isWide && styles.column}>
+          <CardValue value={value} numberOfLines={3} />
+          <AppText variant="caption" tone="normal">
+            {isFigureOfGoal ? goalLine : caption}
+          </AppText>
+          <AppText variant="caption" tone="quiet" numberOfLines={2}>
+            {formatCardChange(card, { t, formatter, today })}
+          </AppText>
         </View>
-      )}
-    </View>
+        {(chart || goal) && (
+          <View style={[styles.graphics, isWide && styles.wideGraphics]}>
+            {chart && <CardChart parameter={parameter} chart={chart} />}
+            {goal && !isFigureOfGoal && (
+              <AppText variant="micro" tone="quiet">
+                {goalLine}
+              </AppText>
+            )}
+            {goal && <GoalBar {...goal} />}
+          </View>
+        )}
+      </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(palette => ({
   body: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.sm },
   wideBody: { flexDirection: 'row' },
   column: { flex: 1 },
   graphics: { gap: 6 },
-  wideGraphics: { flex: 1, justifyContent: 'flex-end', paddingTop: SPACE.xxl },
-});
+  wideGraphics: { flex: 1, justifyContent: 'flex-end' },
+  baseline: { borderBottomWidth: 1, borderColor: palette.hairline },
+  chartCaption: { marginTop: 2 },
+}));

@@ -5,9 +5,9 @@ import { type GridCell, packGridRows } from '../../domain/gridRows';
 import { SPACE } from '../../theme';
 import { BackupNudge } from '../shared/BackupNudge';
 import { useQuickLog } from '../shared/useQuickLog';
+import { CARD_GAP, getMinSpan, useColumnCount } from './cardLayout';
 import { ParameterCard } from './ParameterCard';
 import { TodayHero } from './TodayHero';
-import { CARD_GAP, useColumnCount } from './useColumnCount';
 
 const INITIAL_ROW_COUNT = 6;
 const RENDERED_VIEWPORT_COUNT = 5;
@@ -15,11 +15,6 @@ const RENDERED_VIEWPORT_COUNT = 5;
 const BOTTOM_PADDING = 88;
 
 type CardRow = GridCell<StoredCardContent>[];
-
-/** Five buttons of 44 points need two columns. */
-function getMinSpan({ quickValues }: StoredCardContent): 1 | 2 {
-  return quickValues?.kind === 'scale' ? 2 : 1;
-}
 
 function getRowKey(row: CardRow): string {
   return row.map(({ item }) => item.id).join();

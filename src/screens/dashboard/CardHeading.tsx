@@ -14,36 +14,33 @@ function selectValueVariant({ text }: FormattedValue): TextVariant {
   return text.length <= 10 ? 'heading' : 'bodyBold';
 }
 
-interface CardHeadingProps {
+interface CardNameProps {
   parameter: Parameter;
-  value: FormattedValue;
-  /** Truncates the name and the value to one line each. */
-  isCompact?: boolean;
+  numberOfLines?: number;
 }
 
-/** A card's name and value. It leaves the top right corner free for a button. */
-export function CardHeading({ parameter, value, isCompact }: CardHeadingProps) {
+/** Leaves the card's top right corner free for a button. */
+export function CardName({ parameter, numberOfLines }: CardNameProps) {
   return (
-    <>
-      <View style={styles.nameRow}>
-        <ColorDot color={parameter.color} />
-        <AppText
-          variant="overline"
-          tone="normal"
-          numberOfLines={isCompact ? 1 : 3}
-          style={styles.name}
-        >
-          {parameter.name}
-        </AppText>
-      </View>
-      <View style={styles.value}>
-        <ValueText
-          value={value}
-          variant={selectValueVariant(value)}
-          numberOfLines={isCompact ? 1 : 3}
-        />
-      </View>
-    </>
+    <View style={styles.nameRow}>
+      <ColorDot color={parameter.color} />
+      <AppText variant="overline" tone="normal" numberOfLines={numberOfLines} style={styles.name}>
+        {parameter.name}
+      </AppText>
+    </View>
+  );
+}
+
+interface CardValueProps {
+  value: FormattedValue;
+  numberOfLines: number;
+}
+
+export function CardValue({ value, numberOfLines }: CardValueProps) {
+  return (
+    <View style={styles.value}>
+      <ValueText value={value} variant={selectValueVariant(value)} numberOfLines={numberOfLines} />
+    </View>
   );
 }
 

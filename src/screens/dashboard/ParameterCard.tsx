@@ -13,6 +13,7 @@ import { applyOpacity, MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme';
 import { QuickValueButtons } from '../shared/QuickValueButtons';
 import type { QuickLog } from '../shared/useQuickLog';
 import { CardBody } from './CardBody';
+import { getMinSpan } from './cardLayout';
 
 /** Leaves room for three buttons in a row on a 360-point phone. */
 const BUTTON_INSET = 6;
@@ -35,8 +36,7 @@ export const ParameterCard = memo(function InteractiveCard({
   const { parameter, period, quickValues, latestEntry } = card;
   const parameterId = parameter.id;
   const color = useReadableColor(parameter.color);
-  const hasButtonsBeside =
-    isWide && quickValues !== null && quickValues.kind !== 'scale' && !card.chart;
+  const hasButtonsBeside = isWide && quickValues !== null && getMinSpan(card) === 1 && !card.chart;
   const marksLatestValue = latestEntry?.day === today && quickValues?.kind !== 'amounts';
 
   function openDetail(): void {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/controls/Button';
 import { TextField } from '../../components/controls/TextField';
 import { ErrorText } from '../../components/ErrorText';
@@ -13,6 +14,14 @@ import { OrganizeSection } from './OrganizeSection';
 import { TypePicker } from './TypePicker';
 import { useFocusOnError } from './useFocusOnError';
 import type { ParameterFormState } from './useParameterForm';
+
+const FIELD_LABEL_KEYS = {
+  name: 'editor.name',
+  unit: 'editor.unit',
+  min: 'editor.min',
+  max: 'editor.max',
+  options: 'editor.options.title',
+} as const;
 
 interface ParameterFormProps {
   title: string;
@@ -38,8 +47,15 @@ export function ParameterForm({
   const { t } = useTranslation();
   const nameRef = useFocusOnError(getError('name'));
   const sectionProps = { values, onChange: changeValues };
+  // The keyboard or the footer can cover the message below a field.
+  const invalidLabelKey = Object.entries(FIELD_LABEL_KEYS).find(([field]) => getError(field))?.[1];
   const footer = (
     <>
+      {invalidLabelKey && (
+        <AppText variant="caption" tone="danger">
+          {t('editor.checkField', { label: t(invalidLabelKey) })}
+        </AppText>
+      )}
       <ErrorText message={getError()} />
       <Button label={t('common.save')} onPress={onSave} />
     </>

@@ -5,7 +5,7 @@ import { reorderCards } from '../../../actions/dashboardCards';
 import { Button } from '../../../components/controls/Button';
 import { ReorderGrid } from '../../../components/reorder/ReorderGrid';
 import { SPACE } from '../../../theme';
-import { CARD_GAP, useColumnCount } from '../useColumnCount';
+import { CARD_GAP, useColumnCount } from '../cardLayout';
 import { EDITABLE_CARD_HEIGHT, EditableCard } from './EditableCard';
 
 interface CardEditorProps {

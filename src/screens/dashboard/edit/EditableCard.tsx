@@ -12,7 +12,7 @@ import { useFormatter } from '../../../context/formatter';
 import { useShowToast } from '../../../context/toast';
 import { useRunAction } from '../../../context/useRunAction';
 import { RADIUS, SPACE } from '../../../theme';
-import { CardHeading } from '../CardHeading';
+import { CardName, CardValue } from '../CardHeading';
 import { formatCardFigure } from '../cardText';
 
 export const EDITABLE_CARD_HEIGHT = 136;
@@ -46,7 +46,8 @@ export const EditableCard = memo(function DraggableCard({ card, onEdit }: Editab
         style={styles.body}
         onPress={() => onEdit(card)}
       >
-        <CardHeading parameter={card.parameter} value={value} isCompact />
+        <CardName parameter={card.parameter} numberOfLines={2} />
+        <CardValue value={value} numberOfLines={1} />
         <AppText variant="caption" tone="quiet" numberOfLines={1}>
           {caption}
         </AppText>
