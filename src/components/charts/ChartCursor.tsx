@@ -3,8 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, type PointerEvent, StyleSheet, View } from 'react-native';
 import type { Position } from './geometry/types';
 
-const MIN_DRAG_DISTANCE = 6;
+const MIN_DRAG_DISTANCE = 8;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface Gesture {
+  pageX: number;
+  pageY: number;
+  /** The direction of the first movement decides it. */
+  kind: 'tap' | 'drag' | 'scroll';
+}
 
 interface Selection {
   index: number;
@@ -41,7 +48,7 @@ interface ChartCursorProps {
 export function ChartCursor({ cursor, valueText, findIndex }: ChartCursorProps) {
   const { t } = useTranslation();
   const { itemCount, selection, selectIndex, clearSelection } = cursor;
-  const gesture = useRef({ pageX: 0, pageY: 0, isDragging: false });
+  const gesture = useRef<Gesture>({ pageX: 0, pageY: 0, kind: 'tap' });
 
   const findTouchedIndex = ({ nativeEvent }: GestureResponderEvent) =>
     findIndex({ x: nativeEvent.locationX, y: nativeEvent.locationY });
@@ -50,21 +57,26 @@ export function ChartCursor({ cursor, valueText, findIndex }: ChartCursorProps) 
 
   // Nothing is selected yet and the native responder is not blocked, so a vertical drag scrolls.
   function startGesture({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-    gesture.current = { pageX, pageY, isDragging: false };
+    gesture.current = { pageX, pageY, kind: 'tap' };
   }
 
   function continueGesture(event: GestureResponderEvent): void {
     const distanceX = Math.abs(event.nativeEvent.pageX - gesture.current.pageX);
     const distanceY = Math.abs(event.nativeEvent.pageY - gesture.current.pageY);
-    gesture.current.isDragging ||= distanceX > Math.max(MIN_DRAG_DISTANCE, distanceY);
-    if (gesture.current.isDragging) {
+    if (gesture.current.kind === 'tap' && Math.max(distanceX, distanceY) > MIN_DRAG_DISTANCE) {
+      gesture.current.kind = distanceX > distanceY ? 'drag' : 'scroll';
+    }
+    if (gesture.current.kind === 'drag') {
       selectIndex(findTouchedIndex(event));
     }
   }
 
   function endGesture(event: GestureResponderEvent): void {
+    if (gesture.current.kind !== 'tap') {
+      return;
+    }
     const index = findTouchedIndex(event);
-    if (!gesture.current.isDragging && index === selection?.index && !selection.isHover) {
+    if (index === selection?.index && !selection.isHover) {
       clearSelection();
     } else {
       selectIndex(index);
@@ -114,7 +126,7 @@ export function ChartCursor({ cursor, valueText, findIndex }: ChartCursorProps) 
       onResponderGrant={startGesture}
       onResponderMove={continueGesture}
       onResponderRelease={endGesture}
-      onResponderTerminationRequest={() => !gesture.current.isDragging}
+      onResponderTerminationRequest={() => gesture.current.kind !== 'drag'}
       onPointerMove={handlePointerMove}
       style={styles.surface}
     />

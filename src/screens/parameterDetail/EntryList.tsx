@@ -15,6 +15,7 @@ import { useEntryWindow } from './useEntryWindow';
 
 // In screen heights; the loaded pages must cover them.
 const RENDER_WINDOW_SIZE = 5;
+const INITIAL_ROW_COUNTS = { belowHeader: 8, fullHeight: 18 };
 
 interface EntryCellProps {
   /** `undefined` while its page loads. */
@@ -88,6 +89,7 @@ export function EntryList({ parameter, range, header, onAdd }: EntryListProps) {
           isLast={index === rowCount - 1}
         />
       )}
+      initialNumToRender={header ? INITIAL_ROW_COUNTS.belowHeader : INITIAL_ROW_COUNTS.fullHeight}
       windowSize={RENDER_WINDOW_SIZE}
       onViewableItemsChanged={followVisibleRows}
       ListHeaderComponent={

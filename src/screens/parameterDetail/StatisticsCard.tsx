@@ -18,11 +18,10 @@ import { SPACE, TEXT_STYLES } from '../../theme';
 import { listFurtherStatistics, listMainStatistics, type StatisticItem } from './statisticItems';
 
 const MAX_COLUMN_COUNT = 3;
-// The width of the longest word of a label at the default text size.
-const MIN_CELL_WIDTH = 76;
+// `minCellWidth` is what the labels need at the default text size.
 const GRID_STYLES = {
-  main: { labelVariant: 'overline', valueVariant: 'heading' },
-  further: { labelVariant: 'caption', valueVariant: 'bodyBold' },
+  main: { minCellWidth: 76, labelVariant: 'overline', valueVariant: 'heading' },
+  further: { minCellWidth: 96, labelVariant: 'caption', valueVariant: 'bodyBold' },
 } as const;
 
 interface StatisticGridProps {
@@ -35,11 +34,11 @@ function StatisticGrid({ items, kind }: StatisticGridProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [width, updateWidth] = useMeasuredWidth();
-  const { labelVariant, valueVariant } = GRID_STYLES[kind];
+  const { minCellWidth, labelVariant, valueVariant } = GRID_STYLES[kind];
   const valueWidths = items.map(({ value }) =>
     estimateTextWidth(value.text, TEXT_STYLES[valueVariant].fontSize),
   );
-  const cellWidth = Math.max(MIN_CELL_WIDTH, ...valueWidths) * useWindowDimensions().fontScale;
+  const cellWidth = Math.max(minCellWidth, ...valueWidths) * useWindowDimensions().fontScale;
   const fittingCount = width === 0 ? MAX_COLUMN_COUNT : Math.floor(width / cellWidth);
   const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
   return (
@@ -93,7 +92,7 @@ export function StatisticsCard({ detail }: { detail: ParameterDetail }) {
 
 const useStyles = createThemedStyles(palette => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md },
-  cell: { justifyContent: 'space-between', paddingRight: SPACE.xs },
+  cell: { paddingRight: SPACE.xs },
   further: {
     marginTop: SPACE.md,
     paddingTop: SPACE.md,

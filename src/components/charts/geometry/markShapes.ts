@@ -81,7 +81,8 @@ function listDataShapes(
     ];
   }
   const isAlone = axis.plots.length === 1 && layout.arrangement !== 'dual';
-  const shapes = listLineShapes({ points, trend, color, areaBaseY: isAlone ? axis.bottom : null });
+  const hasArea = isAlone && axis.ticks.every(({ value }) => value >= 0);
+  const shapes = listLineShapes({ points, trend, color, areaBaseY: hasArea ? axis.bottom : null });
   const plotWidth = layout.plotArea.right - layout.plotArea.left;
   if (points.length * MIN_DOT_SPACING * (isAlone ? 1 : 2) <= plotWidth) {
     const { radius, opacity } = trend.length > 0 ? DOT_STYLES.underTrend : DOT_STYLES.plain;
