@@ -7,7 +7,7 @@ import type { ImportResult } from '../../domain/transfer/importResult';
 import type { SqlExecutor } from '../../services/sql';
 import type { EntryRecord, Parameter } from '../../types';
 import type { ActionContext, Undo } from '../actionContext';
-import { createId } from '../createId';
+import { createIdSequence } from '../createId';
 import { insertParameter } from '../parameters';
 import { requireRecord } from '../requireRecord';
 import { importEntries } from '../transfer/importEntries';
@@ -49,9 +49,13 @@ async function prepareParameters(
   return { createdParameters, pendingEntries };
 }
 
-function createEntryRecord({ parameterId, entry }: PendingEntry, nowMs: number): EntryRecord {
+function createEntryRecord(
+  { parameterId, entry }: PendingEntry,
+  id: string,
+  nowMs: number,
+): EntryRecord {
   return {
-    id: createId(nowMs),
+    id,
     parameterId,
     instantMs: entry.time.instantMs,
     offsetMinutes: entry.time.offsetMinutes,
@@ -92,12 +96,13 @@ export function importSpreadsheet(
     // Entries may have been written since the preview.
     const preview = await comparePlanWithStore(db, plan, nowMs, () => checkpoint(0));
     const { createdParameters, pendingEntries } = await prepareParameters(db, preview, nowMs);
+    const createNextId = createIdSequence(nowMs);
     const entryIdBatches: string[][] = [];
 
     function createBatch(startIndex: number, endIndex: number): EntryRecord[] {
       const records = pendingEntries
         .slice(startIndex, endIndex)
-        .map(entry => createEntryRecord(entry, nowMs));
+        .map(entry => createEntryRecord(entry, createNextId(), nowMs));
       entryIdBatches.push(records.map(record => record.id));
       return records;
     }
