@@ -9,13 +9,13 @@ import { QueryView } from '../../components/QueryView';
 import { StackScreen } from '../../components/Screen';
 import { SheetPortal } from '../../components/sheets/SheetPortal';
 import { useCatalog } from '../../context/catalog';
-import { useProGate } from '../../context/proGate';
 import { useLiveQuery } from '../../context/useLiveQuery';
 import { canHaveGoal } from '../../domain/goals';
 import type { SqlExecutor } from '../../services/sql';
 import { NotFoundPage } from '../notFound/NotFoundPage';
 import type { RootRoutes, RouteProps } from '../routes';
 import { GoalEditorSheet, type GoalEditorSubject } from '../shared/goals/GoalEditorSheet';
+import { useOpenNewParameter } from '../shared/useOpenNewParameter';
 import { GoalList } from './GoalList';
 
 function LockedGoalsPage() {
@@ -41,11 +41,8 @@ function LockedGoalsPage() {
 /** `onCreate` is absent while no parameter can have a goal. */
 function NoGoals({ onCreate }: { onCreate?(): void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { requireParameterSlots } = useProGate();
+  const openNewParameter = useOpenNewParameter();
   const state = onCreate ? 'empty' : 'noParameters';
-  const createParameter = () =>
-    requireParameterSlots(1, () => navigation.navigate('ParameterCreate'));
   return (
     <EmptyState
       icon="target"
@@ -54,7 +51,7 @@ function NoGoals({ onCreate }: { onCreate?(): void }) {
     >
       <Button
         label={t(onCreate ? 'goals.setGoal' : 'goals.noParameters.action')}
-        onPress={onCreate ?? createParameter}
+        onPress={onCreate ?? openNewParameter}
       />
     </EmptyState>
   );

@@ -9,13 +9,13 @@ import { RowCard } from '../../components/ListRow';
 import { LoadingSkeleton, QueryView } from '../../components/QueryView';
 import { StackScreen } from '../../components/Screen';
 import { useCatalog, useParameter } from '../../context/catalog';
-import { useProGate } from '../../context/proGate';
 import { useFlag } from '../../context/useFlag';
 import { canBeFactor, canBeOutcome, canFillWithZeros } from '../../domain/insights/variables';
 import type { Parameter } from '../../types';
 import { NotFoundPage } from '../notFound/NotFoundPage';
 import type { RootRoutes, RouteProps } from '../routes';
 import { listParameterOptions } from '../shared/parameterOptions';
+import { useOpenNewParameter } from '../shared/useOpenNewParameter';
 import { AnalysisResults } from './AnalysisResults';
 import { UnloggedDaysRow } from './UnloggedDaysRow';
 import { useAnalysis } from './useAnalysis';
@@ -61,18 +61,14 @@ function OutcomeInsights({ outcome, outcomes, onSelect }: OutcomeInsightsProps) 
 
 function TooFewParameters() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { requireParameterSlots } = useProGate();
+  const openNewParameter = useOpenNewParameter();
   return (
     <EmptyState
       icon="insight"
       title={t('insights.noParameters.title')}
       message={t('insights.noParameters.message')}
     >
-      <Button
-        label={t('insights.noParameters.action')}
-        onPress={() => requireParameterSlots(1, () => navigation.navigate('ParameterCreate'))}
-      />
+      <Button label={t('insights.noParameters.action')} onPress={openNewParameter} />
     </EmptyState>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -9,11 +8,11 @@ import { LoadFailure, LoadingSkeleton } from '../../components/QueryView';
 import { TabScreen } from '../../components/Screen';
 import { useCatalog } from '../../context/catalog';
 import { useLayout } from '../../context/layout';
-import { useProGate } from '../../context/proGate';
 import { useLiveQuery } from '../../context/useLiveQuery';
 import type { SqlExecutor } from '../../services/sql';
 import { SPACE } from '../../theme';
 import type { DayNumber } from '../../types';
+import { useOpenNewParameter } from '../shared/useOpenNewParameter';
 import { DaySwitcher, PastDayBanner } from './DaySwitcher';
 import { LogFilterBar } from './LogFilterBar';
 import { LogList } from './LogList';
@@ -32,9 +31,8 @@ function useSelectedDay(today: DayNumber): [DayNumber, (day: DayNumber) => void]
 
 export function LogTab() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { activeParameters, today } = useCatalog();
-  const { requireParameterSlots } = useProGate();
+  const openNewParameter = useOpenNewParameter();
   const filterState = useLogFilter();
   const { parameters } = filterState;
   const [day, selectDay] = useSelectedDay(today);
@@ -52,10 +50,6 @@ export function LogTab() {
     totalCount: parameters.length,
   };
 
-  function createParameter(): void {
-    requireParameterSlots(1, () => navigation.navigate('ParameterCreate'));
-  }
-
   function renderPlaceholder() {
     if (parameters.length > 0) {
       return hasFailed ? <LoadFailure onRetry={retry} /> : <LoadingSkeleton />;
@@ -69,7 +63,7 @@ export function LogTab() {
       >
         <Button
           label={t(`log.${state}.action`)}
-          onPress={hasParameters ? filterState.clearFilter : createParameter}
+          onPress={hasParameters ? filterState.clearFilter : openNewParameter}
         />
       </EmptyState>
     );
@@ -86,7 +80,7 @@ export function LogTab() {
       actions={
         <>
           {hasParameters && <DaySwitcher day={day} onChange={selectDay} />}
-          <IconButton icon="plus" label={t('screens.ParameterCreate')} onPress={createParameter} />
+          <IconButton icon="plus" label={t('screens.ParameterCreate')} onPress={openNewParameter} />
         </>
       }
     >

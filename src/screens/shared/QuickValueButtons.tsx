@@ -4,6 +4,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/controls/Touchable';
 import { useFormatter } from '../../context/formatter';
+import { useLayout } from '../../context/layout';
 import { createThemedStyles, useReadableColor } from '../../context/theme';
 import type { QuickValue, QuickValues } from '../../domain/quickValues';
 import type { Formatter } from '../../i18n/formatter';
@@ -12,6 +13,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme';
 import type { Parameter } from '../../types';
 
 const MAX_SINGLE_ROW_SCALE_LENGTH = 6;
+const MIN_TWO_ROW_SCALE_WIDTH = 360;
 
 export function formatQuickValue(
   formatter: Formatter,
@@ -89,10 +91,11 @@ export function QuickValueButtons({
   const color = useReadableColor(parameter.color);
   const { name } = parameter;
   const isRadio = role === 'radio';
-  // A long scale wraps into two rows of nearly equal length; 88% leaves room for the gaps.
+  // A long scale wraps into rows of nearly equal length; 88% leaves room for the gaps.
+  const scaleRowCount = useLayout().width < MIN_TWO_ROW_SCALE_WIDTH ? 3 : 2;
   const wrapStyle: ViewStyle | null =
     kind === 'scale' && values.length > MAX_SINGLE_ROW_SCALE_LENGTH
-      ? { flexBasis: `${88 / Math.ceil(values.length / 2)}%` }
+      ? { flexBasis: `${88 / Math.ceil(values.length / scaleRowCount)}%` }
       : null;
   return (
     <View
