@@ -47,7 +47,7 @@ test('a day with more parameters than dots shows how many more', async ({ page, 
 test('the month changes by swipe, arrow, jump and Today', async ({ page, openApp }) => {
   await openApp({ path: '/calendar', parameters: PARAMETERS });
   const cell = await page.getByRole('radio', { name: '13 January' }).boundingBox();
-  await page.mouse.move(cell.x + 4, cell.y + 20);
+  await page.mouse.move(cell.x + 1, cell.y + 20);
   await page.mouse.down();
   await page.mouse.move(cell.x + 140, cell.y + 20, { steps: 8 });
   await page.mouse.up();

@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles } from '../context/theme';
-import { SPACE } from '../theme';
+import { RADIUS, SPACE } from '../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Touchable } from './controls/Touchable';
@@ -79,8 +79,41 @@ export function RowCard({ children }: { children: ReactNode }) {
   );
 }
 
+interface RowCardSegmentProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row's part of a `RowCard`, for a virtualized list. */
+export function RowCardSegment({ isFirst, isLast, children }: RowCardSegmentProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
+      {!isFirst && <Divider />}
+      {children}
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(palette => ({
   card: { padding: 0 },
+  segment: {
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  firstSegment: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  lastSegment: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

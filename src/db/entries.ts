@@ -74,13 +74,19 @@ export function listEntries(
   );
 }
 
-/** The entries of all parameters on `day`, oldest first. */
-export function listEntriesOnDay(db: SqlExecutor, day: DayNumber): Promise<Entry[]> {
+/** The first `limit` entries that `parameterIds` have on `day`, oldest first. */
+export function listEntriesOnDay(
+  db: SqlExecutor,
+  parameterIds: readonly string[],
+  day: DayNumber,
+  limit: number,
+): Promise<Entry[]> {
   return selectEntries(
     db,
     `FROM parameters p CROSS JOIN entries e INDEXED BY entriesByDay USING (parameterKey)
-     WHERE e.day = ? ORDER BY e.instantMs, e.sequence`,
-    [day],
+     WHERE p.id IN (SELECT value FROM json_each(?)) AND e.day = ?
+     ORDER BY e.instantMs, e.sequence LIMIT ?`,
+    [JSON.stringify(parameterIds), day, limit],
   );
 }
 

@@ -1,7 +1,24 @@
-import type { DayNumber, DayRange, Period, Weekday } from '../types';
+import type { DayNumber, DayRange, Parameter, Period, Weekday } from '../types';
 import { addPeriods, containsDay, getPeriodRange } from './periods';
 
 export const DAYS_PER_WEEK = 7;
+export const DOTS_PER_ROW = 4;
+const MAX_DOT_COUNT = 2 * DOTS_PER_ROW;
+
+export interface DayDots {
+  parameters: Parameter[];
+  /** The number of logged parameters that have no dot. */
+  overflowCount: number;
+}
+
+/** A day has room for two rows of dots; on overflow a "+n" label replaces the second row. */
+export function createDayDots(loggedParameters: Parameter[]): DayDots {
+  const parameters =
+    loggedParameters.length > MAX_DOT_COUNT
+      ? loggedParameters.slice(0, DOTS_PER_ROW)
+      : loggedParameters;
+  return { parameters, overflowCount: loggedParameters.length - parameters.length };
+}
 
 /** The weeks that cover `range`, seven cells each; a cell outside `range` is `null`. */
 export function listCalendarWeeks(range: DayRange, weekStart: Weekday): (DayNumber | null)[][] {

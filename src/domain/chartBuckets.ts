@@ -17,6 +17,15 @@ export function getChartRange({ startDay, endDay }: DayRange, lastDay: DayNumber
   return { startDay, endDay: Math.min(endDay, Math.max(lastDay, startDay + MIN_CHART_DAYS - 1)) };
 }
 
+/** The periods that do not divide `range` into more points than a chart can draw. */
+export function listDrawablePeriods(range: DayRange): Period[] {
+  const dayCount = countDays(range);
+  if (dayCount <= MAX_CHARTED_BUCKETS) {
+    return ['day', 'week', 'month'];
+  }
+  return dayCount / 7 <= MAX_CHARTED_BUCKETS ? ['week', 'month'] : ['month'];
+}
+
 /** The buckets that divide `range` into a number of points that a chart can draw. */
 export function listAvailableBuckets(
   parameter: Parameter,
@@ -24,12 +33,13 @@ export function listAvailableBuckets(
   entryCount: number,
 ): ChartBucket[] {
   const dayCount = countDays(range);
+  const drawablePeriods = listDrawablePeriods(range);
   const isAvailable = {
     entry:
       TYPE_CAPABILITIES[parameter.type].isNumeric &&
       (dayCount === 1 || entryCount <= MAX_CHARTED_ENTRIES),
-    day: dayCount <= MAX_CHARTED_BUCKETS,
-    week: dayCount > 7 && dayCount / 7 <= MAX_CHARTED_BUCKETS,
+    day: drawablePeriods.includes('day'),
+    week: dayCount > 7 && drawablePeriods.includes('week'),
     month: dayCount > 31,
   };
   return (['entry', 'day', 'week', 'month'] as const).filter(bucket => isAvailable[bucket]);

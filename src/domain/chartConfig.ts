@@ -1,12 +1,5 @@
-import {
-  type ChartPreset,
-  type DayNumber,
-  type DayRange,
-  type LegendPosition,
-  type Parameter,
-  type Period,
-  PERIODS,
-} from '../types';
+import type { ChartPreset, DayNumber, DayRange, LegendPosition, Parameter, Period } from '../types';
+import { listDrawablePeriods } from './chartBuckets';
 import { PRESET_COLORS } from './colors';
 import { TYPE_CAPABILITIES } from './parameterTypes';
 import { countDays, getTrailingRange } from './periods';
@@ -16,9 +9,6 @@ import { parseIsoDate } from './time';
 export const MAX_CHART_PARAMETERS = 5;
 /** The `rangeDays` of a chart of the whole history. */
 export const WHOLE_HISTORY = 0;
-
-// About ten years of days, and as many weeks; more points than that cannot be distinguished.
-const MAX_RANGE_DAYS: Record<Period, number> = { day: 3700, week: 26_000, month: Infinity };
 
 /** What the Charts tab shows. A `ChartPreset` is also a `ChartConfig`. */
 export interface ChartConfig extends Omit<
@@ -104,12 +94,8 @@ export function getConfiguredRange(config: ChartConfig, today: DayNumber): DayRa
   return getCustomRange(config) ?? trailingRange;
 }
 
-export function listAvailableBuckets(range: DayRange): Period[] {
-  return PERIODS.filter(period => countDays(range) <= MAX_RANGE_DAYS[period]);
-}
-
 export function resolveBucket(config: ChartConfig, range: DayRange): Period {
-  if (config.bucket && listAvailableBuckets(range).includes(config.bucket)) {
+  if (config.bucket && listDrawablePeriods(range).includes(config.bucket)) {
     return config.bucket;
   }
   // Grouped bars stand side by side, so they need the bucket of a proportionally longer range.

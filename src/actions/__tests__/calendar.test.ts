@@ -1,18 +1,23 @@
 import { parameterTable } from '../../db/tables';
 import { parseIsoDate } from '../../domain/time';
 import { createTestContext } from '../../test-utils/testContext';
-import { loadCalendarMonth } from '../calendar';
+import { loadCalendarMonth, loadDayEntries } from '../calendar';
+
+const PAGE_SIZE = 3;
 
 async function loadMonth(options, date, isVisible = () => true) {
   const { store } = await createTestContext(options);
   const parameters = (await store.read(parameterTable.list)).filter(isVisible);
-  return store.read(db => loadCalendarMonth(db, parameters, parseIsoDate(date), 1));
+  return store.read(async db => ({
+    ...(await loadCalendarMonth(db, parameters, parseIsoDate(date), 1)),
+    ...(await loadDayEntries(db, parameters, parseIsoDate(date), PAGE_SIZE)),
+  }));
 }
 
 function getNamesByDate(month) {
   return Object.fromEntries(
-    month.loggedParameters
-      .map((parameters, dayIndex) => [dayIndex + 1, parameters.map(({ name }) => name)])
+    month.days
+      .map(({ parameters }, dayIndex) => [dayIndex + 1, parameters.map(({ name }) => name)])
       .filter(([, names]) => names.length > 0),
   );
 }
@@ -45,6 +50,13 @@ test('each day of the month names a logged parameter once, also for a No', async
 test('the selected day lists its entries in time order', async () => {
   const { entries } = await loadMonth({ parameters: PARAMETERS }, '2026-06-01');
   expect(entries.map(entry => entry.numValue)).toEqual([2, 1, 3]);
+});
+
+test('a day with more entries than a page returns the earliest', async () => {
+  const entries = [4, 3, 2, 1].map(hour => [`2026-06-01T0${hour}:00`, hour]);
+  const page = await loadMonth({ parameters: [{ name: 'Water', entries }] }, '2026-06-01');
+  expect(page.entries.map(entry => entry.numValue)).toEqual([1, 2, 3]);
+  expect(page.hasMore).toBe(true);
 });
 
 test('a filter applies to the days and to the entries', async () => {

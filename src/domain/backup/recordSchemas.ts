@@ -12,6 +12,7 @@ import {
   WEEKDAYS,
   WIDGET_DISPLAYS,
 } from '../../types';
+import { MAX_CHART_PARAMETERS } from '../chartConfig';
 import { getPresetColor } from '../colors';
 import { MAX_DECIMALS } from '../decimal';
 import { TYPE_CAPABILITIES } from '../parameterTypes';
@@ -29,7 +30,6 @@ import {
   TimestampSchema,
 } from './fieldSchemas';
 
-const MAX_PRESET_PARAMETER_COUNT = 5;
 const MAX_PRESET_DAY_COUNT = 36_600;
 
 // The epoch is not newer than any local record, which therefore stays.
@@ -158,7 +158,7 @@ export const ChartPresetSchema = v.pipe(
     name: OptionalTextSchema,
     parameterIds: v.pipe(
       v.array(IdSchema),
-      v.maxLength(MAX_PRESET_PARAMETER_COUNT),
+      v.maxLength(MAX_CHART_PARAMETERS),
       v.check(ids => new Set(ids).size === ids.length),
     ),
     colors: v.array(ColorSchema),

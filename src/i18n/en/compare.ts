@@ -15,6 +15,7 @@ export const compare = {
   lastDays_other: 'Last {{count}} days',
   bucket: 'Group by',
   hourlyMetric: 'Each hour shows',
+  noRingTitle: 'No pie for these parameters',
   notInPie: 'Pie charts show choice, yes/no and rating parameters. Not shown: {{names}}.',
   emptyTitle: 'Nothing to chart yet',
   emptyMessage: 'Create a number, rating, yes/no or choice parameter, log it, and see it here.',
@@ -50,7 +51,7 @@ export const compare = {
   },
   links: {
     title: 'Explore',
-    overview: 'All parameters side by side, and year heat maps',
+    overview: 'All parameters side by side',
     insights: 'See what tends to go together',
     report: 'A summary to print or share',
   },

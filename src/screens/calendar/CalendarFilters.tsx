@@ -29,6 +29,9 @@ export const CalendarFilters = memo(function FilterChips({
   const { t } = useTranslation();
   const { groups, parameters, activeParameters } = useCatalog();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (parameters.length < 2) {
+    return null;
+  }
   const usedGroups = groups.filter(({ id }) => parameters.some(({ groupId }) => groupId === id));
   const chipParameters = activeParameters.slice(0, MAX_PARAMETER_CHIPS);
   if (selectedParameter && !chipParameters.some(({ id }) => id === selectedParameter.id)) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { type CalendarMonth, loadCalendarMonth } from '../../actions/calendar';
+import { loadCalendarMonth } from '../../actions/calendar';
 import { IconButton } from '../../components/controls/Button';
 import { PeriodStepper } from '../../components/controls/PeriodStepper';
 import { QueryView } from '../../components/QueryView';
@@ -15,10 +15,8 @@ import { useLiveQuery } from '../../context/useLiveQuery';
 import { addPeriods, containsDay, getPeriodRange } from '../../domain/periods';
 import { SPACE } from '../../theme';
 import type { DayNumber } from '../../types';
-import { MixedEntryList } from '../shared/MixedEntryList';
 import { type CalendarFilter, CalendarFilters } from './CalendarFilters';
-import { DayHeader } from './DayHeader';
-import { EmptyDay } from './EmptyDay';
+import { DayEntries } from './DayEntries';
 import { MonthCard } from './MonthCard';
 import { MonthSheet } from './MonthSheet';
 
@@ -48,10 +46,11 @@ export function CalendarTab() {
     return selectedParameter ? [selectedParameter] : parameters;
   }, [parameters, selectedGroup, selectedParameter]);
 
-  const query = useLiveQuery(
+  const monthStartDay = getPeriodRange(selectedDay, 'month', weekStart).startDay;
+  const monthQuery = useLiveQuery(
     useCallback(
-      db => loadCalendarMonth(db, visibleParameters, selectedDay, weekStart),
-      [selectedDay, visibleParameters, weekStart],
+      db => loadCalendarMonth(db, visibleParameters, monthStartDay, weekStart),
+      [monthStartDay, visibleParameters, weekStart],
     ),
   );
 
@@ -64,38 +63,18 @@ export function CalendarTab() {
     showMonth(addPeriods(selectedDay, 'month', direction));
   }
 
-  function renderMonth(month: CalendarMonth) {
-    const day = month.selectedDay;
-    const loggableParameters =
-      day > today ? [] : visibleParameters.filter(({ archived }) => !archived);
-    const monthCard = <MonthCard month={month} onSelectDay={setChosenDay} onSwipe={stepMonth} />;
-    return (
-      <View style={styles.panes}>
-        {isWide && (
-          <View style={styles.monthPane}>
-            <ScrollView contentContainerStyle={styles.monthContent}>{monthCard}</ScrollView>
-          </View>
-        )}
-        <View style={styles.dayPane}>
-          <MixedEntryList
-            entries={month.entries}
-            labelledBy="parameter"
-            header={
-              <View style={styles.listHeader}>
-                {!isWide && monthCard}
-                <DayHeader
-                  day={day}
-                  loggableParameters={loggableParameters}
-                  onGoToToday={() => setChosenDay(null)}
-                />
-              </View>
-            }
-            emptyState={<EmptyDay day={day} canAddEntry={loggableParameters.length > 0} />}
-          />
-        </View>
-      </View>
-    );
-  }
+  const monthCard = (
+    <QueryView query={monthQuery}>
+      {month => (
+        <MonthCard
+          month={month}
+          selectedDay={selectedDay}
+          onSelectDay={setChosenDay}
+          onSwipe={stepMonth}
+        />
+      )}
+    </QueryView>
+  );
 
   return (
     <TabScreen
@@ -127,7 +106,21 @@ export function CalendarTab() {
           selectedParameter={selectedParameter}
           onChange={setFilter}
         />
-        <QueryView query={query}>{renderMonth}</QueryView>
+        <View style={styles.panes}>
+          {isWide && (
+            <View style={styles.monthPane}>
+              <ScrollView contentContainerStyle={styles.monthContent}>{monthCard}</ScrollView>
+            </View>
+          )}
+          <View style={styles.dayPane}>
+            <DayEntries
+              selectedDay={selectedDay}
+              parameters={visibleParameters}
+              header={!isWide && monthCard}
+              onGoToToday={() => setChosenDay(null)}
+            />
+          </View>
+        </View>
       </View>
       {isMonthSheetOpen && (
         <SheetPortal>

@@ -7,21 +7,20 @@ import { Touchable } from '../../components/controls/Touchable';
 import { useFormatter } from '../../context/formatter';
 import { useLayout } from '../../context/layout';
 import { createThemedStyles, usePalette } from '../../context/theme';
+import { type DayDots, DOTS_PER_ROW } from '../../domain/calendar';
 import type { ShadedBucket } from '../../domain/shading';
 import { RADIUS, SPACE } from '../../theme';
 import { getShadeColors } from '../../theme/shades';
-import type { DayNumber, Parameter } from '../../types';
+import type { DayNumber } from '../../types';
 import { BucketValue, describeBucket, MAX_CELL_FONT_SCALE } from '../shared/BucketValue';
 
 const DOT_SIZE = 6;
 const DOT_GAP = 3;
-const DOTS_PER_ROW = 4;
-const MAX_DOT_COUNT = 2 * DOTS_PER_ROW;
 
 interface DayCellProps {
   day: DayNumber;
   today: DayNumber;
-  loggedParameters: readonly Parameter[];
+  dots: DayDots;
   /** Set when the calendar shows one parameter; the cell then has its shade in place of dots. */
   bucket: ShadedBucket | undefined;
   isSelected: boolean;
@@ -31,7 +30,7 @@ interface DayCellProps {
 export const DayCell = memo(function CalendarDayCell({
   day,
   today,
-  loggedParameters,
+  dots: { parameters: dotParameters, overflowCount },
   bucket,
   isSelected,
   onSelect,
@@ -41,14 +40,8 @@ export const DayCell = memo(function CalendarDayCell({
   const palette = usePalette();
   const formatter = useFormatter();
   const { isWide } = useLayout();
-  const [parameter] = loggedParameters;
+  const [parameter] = dotParameters;
   const shadeColors = parameter && bucket && getShadeColors(parameter.color, bucket.shade, palette);
-  // On overflow the "+n" label replaces the second row of dots.
-  const dotParameters =
-    loggedParameters.length > MAX_DOT_COUNT
-      ? loggedParameters.slice(0, DOTS_PER_ROW)
-      : loggedParameters;
-  const overflowCount = loggedParameters.length - dotParameters.length;
 
   function describeContent(): string | null {
     if (!parameter) {

@@ -22,11 +22,12 @@ const MIN_PADDED_WIDTH = DAYS_PER_WEEK * MIN_TOUCH_SIZE + 2 * (SPACE.lg + SPACE.
 
 interface MonthCardProps {
   month: CalendarMonth;
+  selectedDay: DayNumber;
   onSelectDay(day: DayNumber): void;
   onSwipe(direction: -1 | 1): void;
 }
 
-export function MonthCard({ month, onSelectDay, onSwipe }: MonthCardProps) {
+export function MonthCard({ month, selectedDay, onSelectDay, onSwipe }: MonthCardProps) {
   const { today, settings } = useCatalog();
   const { formatDay, formatWeekday } = useFormatter();
   const { width, isWide } = useLayout();
@@ -49,6 +50,22 @@ export function MonthCard({ month, onSelectDay, onSwipe }: MonthCardProps) {
     },
   });
 
+  function renderDay(day: DayNumber) {
+    const dots = month.days[day - startDay];
+    return (
+      dots && (
+        <DayCell
+          day={day}
+          today={today}
+          dots={dots}
+          bucket={month.series?.buckets[day - startDay]}
+          isSelected={day === selectedDay}
+          onSelect={onSelectDay}
+        />
+      )
+    );
+  }
+
   return (
     <Card style={[styles.card, width < MIN_PADDED_WIDTH && styles.narrowCard]}>
       <View aria-hidden style={[styles.week, styles.weekdays]}>
@@ -65,16 +82,7 @@ export function MonthCard({ month, onSelectDay, onSwipe }: MonthCardProps) {
               <View key={weekIndex} style={styles.week}>
                 {week.map((day, columnIndex) => (
                   <View key={columnIndex} style={styles.column}>
-                    {day !== null && (
-                      <DayCell
-                        day={day}
-                        today={today}
-                        loggedParameters={month.loggedParameters[day - startDay] ?? []}
-                        bucket={month.series?.buckets[day - startDay]}
-                        isSelected={day === month.selectedDay}
-                        onSelect={onSelectDay}
-                      />
-                    )}
+                    {day !== null && renderDay(day)}
                   </View>
                 ))}
               </View>

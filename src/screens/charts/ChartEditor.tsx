@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { sort } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +17,7 @@ import {
   setChartParameters,
 } from '../../domain/chartConfig';
 import { ParameterPickerSheet } from '../shared/ParameterPickerSheet';
+import { useOpenNewParameter } from '../shared/useOpenNewParameter';
 import { ComparisonCard } from './ComparisonCard';
 import { RangeControl } from './RangeControl';
 import { RangeSummaries } from './RangeSummaries';
@@ -51,7 +51,7 @@ function ConfiguredChart({ config, onChange }: ChartEditorProps) {
 /** The chart with the controls for its parameters, range and type. */
 export function ChartEditor({ config, onChange }: ChartEditorProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openNewParameter = useOpenNewParameter();
   const { parameters } = useCatalog();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const selectedParameters = listChartParameters(config, parameters);
@@ -68,11 +68,7 @@ export function ChartEditor({ config, onChange }: ChartEditorProps) {
         title={t('compare.emptyTitle')}
         message={t('compare.emptyMessage')}
       >
-        <Button
-          icon="plus"
-          label={t('screens.ParameterCreate')}
-          onPress={() => navigation.navigate('ParameterCreate')}
-        />
+        <Button icon="plus" label={t('screens.ParameterCreate')} onPress={openNewParameter} />
       </EmptyState>
     );
   }

@@ -9,11 +9,8 @@ import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
 import { useLayout } from '../../context/layout';
-import {
-  type ChartConfig,
-  listAvailableBuckets,
-  resolveLegendPosition,
-} from '../../domain/chartConfig';
+import { listDrawablePeriods } from '../../domain/chartBuckets';
+import { type ChartConfig, resolveLegendPosition } from '../../domain/chartConfig';
 import { SPACE } from '../../theme';
 import { CHART_TYPES, HOURLY_METRICS } from '../../types';
 import { ChartTypeChips } from '../shared/ChartTypeChips';
@@ -37,6 +34,7 @@ export function ComparisonCard({ comparison, onChange }: ComparisonCardProps) {
   return (
     <Card glowColor={datasets[0]?.parameter.color} style={styles.card}>
       <ChartTypeChips
+        isScrollable
         chartTypes={CHART_TYPES}
         value={config.chartType}
         onChange={chartType => onChange({ chartType })}
@@ -57,7 +55,7 @@ export function ComparisonCard({ comparison, onChange }: ComparisonCardProps) {
         {hasTimeAxis(config.chartType) && (
           <SegmentedControl
             label={t('compare.bucket')}
-            options={listAvailableBuckets(range).map(value => ({
+            options={listDrawablePeriods(range).map(value => ({
               value,
               label: t(`common.periods.${value}`),
             }))}

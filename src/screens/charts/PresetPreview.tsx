@@ -45,12 +45,11 @@ export function PresetPreview({ comparison }: { comparison: Comparison }) {
   return (
     <View onLayout={updateWidth} style={styles.lanes}>
       {spec.series.map(series => (
-        <ShapeCanvas
-          key={series.id}
-          shapes={width > 0 ? listLaneShapes(series) : []}
-          width={width}
-          height={height}
-        />
+        <View key={series.id} style={{ height }}>
+          {width > 0 && (
+            <ShapeCanvas shapes={listLaneShapes(series)} width={width} height={height} />
+          )}
+        </View>
       ))}
       <ChartLegend items={listSeriesLegend(spec, null)} isVertical={false} />
     </View>

@@ -8,9 +8,9 @@ import { Touchable } from '../../components/controls/Touchable';
 import { ValueText } from '../../components/ValueText';
 import { useFormatter } from '../../context/formatter';
 import { getNumericAggregation, mergeSummaries } from '../../domain/aggregation';
+import { createCustomRangeParams } from '../../domain/periodSelection';
 import { joinCaption } from '../../i18n/valueFormat';
 import { SPACE } from '../../theme';
-import { createRangeDetailParams } from '../shared/rangeDetailParams';
 
 /** Each parameter's figure for the whole range; it opens Parameter Detail on that range. */
 export function RangeSummaries({ comparison: { datasets, range } }: { comparison: Comparison }) {
@@ -26,7 +26,10 @@ export function RangeSummaries({ comparison: { datasets, range } }: { comparison
             label={null}
             style={styles.summary}
             onPress={() =>
-              navigation.navigate('ParameterDetail', createRangeDetailParams(parameter.id, range))
+              navigation.navigate('ParameterDetail', {
+                parameterId: parameter.id,
+                ...createCustomRangeParams(range),
+              })
             }
           >
             <View style={styles.labelRow}>

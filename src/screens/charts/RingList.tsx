@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ChartData } from '../../actions/chartData';
 import { AppText } from '../../components/AppText';
 import { RingChart } from '../../components/charts/RingChart';
+import { EmptyState } from '../../components/EmptyState';
 import { TYPE_CAPABILITIES } from '../../domain/parameterTypes';
 import { SPACE } from '../../theme';
 import type { LegendPosition } from '../../types';
@@ -23,6 +24,17 @@ interface RingListProps {
 export function RingList({ datasets, legendPosition, isPreview }: RingListProps) {
   const { t } = useTranslation();
   const omittedNames = datasets.filter(data => !hasRing(data)).map(data => data.parameter.name);
+  const note = t('compare.notInPie', { names: omittedNames.join(', ') });
+  if (!datasets.some(hasRing)) {
+    return (
+      <EmptyState
+        icon="pieChart"
+        iconTone="quiet"
+        title={t('compare.noRingTitle')}
+        message={note}
+      />
+    );
+  }
   return (
     <View style={styles.list}>
       {datasets.filter(hasRing).map(({ parameter, valueCounts }) => (
@@ -39,7 +51,7 @@ export function RingList({ datasets, legendPosition, isPreview }: RingListProps)
       ))}
       {omittedNames.length > 0 && !isPreview && (
         <AppText variant="caption" tone="quiet" style={styles.note}>
-          {t('compare.notInPie', { names: omittedNames.join(', ') })}
+          {note}
         </AppText>
       )}
     </View>

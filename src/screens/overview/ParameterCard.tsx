@@ -12,8 +12,8 @@ import { ValueText } from '../../components/ValueText';
 import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
 import { useLiveQuery } from '../../context/useLiveQuery';
+import { createCustomRangeParams, getElapsedRange } from '../../domain/periodSelection';
 import { getShadeAggregation, isCountAggregation } from '../../domain/shading';
-import { formatIsoDate } from '../../domain/time';
 import { MIN_TOUCH_SIZE, SPACE } from '../../theme';
 import type { CalendarPeriod, DayRange, Parameter } from '../../types';
 import { PeriodCells, PERIOD_CELL_HEIGHT } from './PeriodCells';
@@ -53,8 +53,7 @@ export const ParameterCard = memo(function OverviewCard({
   function openDetail(): void {
     navigation.navigate('ParameterDetail', {
       parameterId: parameter.id,
-      period: view,
-      date: formatIsoDate(Math.min(range.endDay, today)),
+      ...createCustomRangeParams(getElapsedRange(range, today)),
     });
   }
 

@@ -1,14 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, VirtualizedList } from 'react-native';
+import { StyleSheet, View, VirtualizedList } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Button } from '../../components/controls/Button';
-import { Divider } from '../../components/ListRow';
+import { RowCardSegment } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Section } from '../../components/Section';
-import { createThemedStyles } from '../../context/theme';
-import { RADIUS, SPACE } from '../../theme';
+import { SPACE } from '../../theme';
 import type { DayRange, Entry, Parameter } from '../../types';
 import { EntryRow } from '../shared/EntryRow';
 import { useEntryWindow } from './useEntryWindow';
@@ -32,16 +31,14 @@ const EntryCell = memo(function EntryCardSegment({
   isFirst,
   isLast,
 }: EntryCellProps) {
-  const styles = useStyles();
   return (
-    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
-      {!isFirst && <Divider />}
+    <RowCardSegment isFirst={isFirst} isLast={isLast}>
       {entry ? (
         <EntryRow entry={entry} parameter={parameter} labelledBy="day" />
       ) : (
         <View style={styles.placeholder} />
       )}
-    </View>
+    </RowCardSegment>
   );
 });
 
@@ -55,7 +52,6 @@ interface EntryListProps {
 
 export function EntryList({ parameter, range, header, onAdd }: EntryListProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { query, followVisibleRows } = useEntryWindow(parameter.id, range);
   const { offset = 0, entries = [] } = query.data ?? {};
   const rowCount = query.hasFailed ? 0 : offset + entries.length;
@@ -106,24 +102,8 @@ export function EntryList({ parameter, range, header, onAdd }: EntryListProps) {
   );
 }
 
-const useStyles = createThemedStyles(palette => ({
+const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xxl },
   title: { justifyContent: 'center', minHeight: 46 },
-  cell: {
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: palette.hairline,
-    backgroundColor: palette.card,
-  },
-  firstCell: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastCell: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
   placeholder: { height: 56 },
-}));
+});

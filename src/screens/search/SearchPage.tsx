@@ -12,23 +12,17 @@ import { useLiveQuery } from '../../context/useLiveQuery';
 import { MAX_SEARCH_LENGTH } from '../../domain/search';
 import { SPACE } from '../../theme';
 import { MixedEntryList } from '../shared/MixedEntryList';
-
-const FIRST_PAGE_SIZE = 50;
+import { useRowLimit } from '../shared/useRowLimit';
 
 export function SearchPage() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const [inputText, setInputText] = useState('');
-  const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
   const trimmedText = inputText.trim();
+  const { rowLimit, loadMoreRows } = useRowLimit(trimmedText);
   const query = useLiveQuery(
-    useCallback(db => loadSearchResults(db, trimmedText, limit), [limit, trimmedText]),
+    useCallback(db => loadSearchResults(db, trimmedText, rowLimit), [rowLimit, trimmedText]),
   );
-
-  function changeText(text: string): void {
-    setInputText(text);
-    setLimit(FIRST_PAGE_SIZE);
-  }
 
   function formatResultCount(count: number, hasMore: boolean): string {
     const countText = formatNumber(count);
@@ -47,7 +41,7 @@ export function SearchPage() {
           label={t('search.fieldLabel')}
           maxLength={MAX_SEARCH_LENGTH}
           value={inputText}
-          onChangeText={changeText}
+          onChangeText={setInputText}
         />
       </View>
       <QueryView query={query}>
@@ -76,8 +70,7 @@ export function SearchPage() {
                 }
               />
             }
-            // One live query keeps every loaded row current; doubling keeps the total work linear.
-            onEndReached={hasMore ? () => setLimit(entries.length * 2) : undefined}
+            onEndReached={hasMore ? () => loadMoreRows(entries.length) : undefined}
           />
         )}
       </QueryView>

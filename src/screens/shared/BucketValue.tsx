@@ -62,6 +62,7 @@ export function BucketValue({ parameter, bucket, color }: BucketValueProps) {
     return <Icon name={icon} size={15} color={color} />;
   }
 
+  /** "7:22" for 7:22:02, "247k" for 247,310 and "1,235" for 1,234.56. */
   function formatShortened(value: number, isDuration: boolean): string {
     if (isDuration) {
       return formatter.formatQuantity(
@@ -71,7 +72,7 @@ export function BucketValue({ parameter, bucket, color }: BucketValueProps) {
     }
     const magnitude = MAGNITUDES.find(({ minValue }) => Math.abs(value) >= minValue);
     const scaledValue = value / (magnitude?.divisor ?? 1);
-    const text = formatter.formatNumber(scaledValue, Math.abs(scaledValue) < 100 ? 2 : 0);
+    const text = formatter.formatNumber(Number(scaledValue.toPrecision(magnitude ? 3 : 4)));
     return magnitude ? t(`chart.compact.${magnitude.name}`, { value: text }) : text;
   }
 

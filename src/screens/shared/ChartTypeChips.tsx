@@ -11,16 +11,17 @@ export function isProChartType(chartType: ChartType): chartType is 'bar' | 'time
 interface ChartTypeChipsProps {
   chartTypes: readonly ChartType[];
   value: ChartType;
+  isScrollable?: boolean;
   onChange(chartType: ChartType): void;
 }
 
 /** Selects a chart type. For a free user the Pro types show a lock and open the Upgrade sheet. */
-export function ChartTypeChips({ chartTypes, value, onChange }: ChartTypeChipsProps) {
+export function ChartTypeChips({ chartTypes, value, isScrollable, onChange }: ChartTypeChipsProps) {
   const { t } = useTranslation();
   const { isPro } = useCatalog();
   const { requirePro } = useProGate();
   return (
-    <ChipGroup role="radiogroup" label={t('chart.typeLabel')}>
+    <ChipGroup role="radiogroup" label={t('chart.typeLabel')} isScrollable={isScrollable}>
       {chartTypes.map(chartType => (
         <Chip
           key={chartType}

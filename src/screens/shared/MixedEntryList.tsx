@@ -1,9 +1,8 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { FlatList, View } from 'react-native';
-import { Divider } from '../../components/ListRow';
+import { FlatList, StyleSheet } from 'react-native';
+import { RowCardSegment } from '../../components/ListRow';
 import { useCatalog } from '../../context/catalog';
-import { createThemedStyles } from '../../context/theme';
-import { RADIUS, SPACE } from '../../theme';
+import { SPACE } from '../../theme';
 import type { Entry, Parameter } from '../../types';
 import { EntryRow } from './EntryRow';
 
@@ -18,12 +17,10 @@ interface CardRowProps {
 }
 
 const CardRow = memo(function EntryCardRow({ isFirst, isLast, ...rowProps }: CardRowProps) {
-  const styles = useStyles();
   return (
-    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-      {!isFirst && <Divider />}
+    <RowCardSegment isFirst={isFirst} isLast={isLast}>
       <EntryRow {...rowProps} />
-    </View>
+    </RowCardSegment>
   );
 });
 
@@ -43,7 +40,6 @@ export function MixedEntryList({
   emptyState,
   onEndReached,
 }: MixedEntryListProps) {
-  const styles = useStyles();
   const { parameters } = useCatalog();
   const parametersById = useMemo(
     () => new Map(parameters.map(parameter => [parameter.id, parameter])),
@@ -77,22 +73,6 @@ export function MixedEntryList({
   );
 }
 
-const useStyles = createThemedStyles(palette => ({
+const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xxl },
-  row: {
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: palette.hairline,
-    backgroundColor: palette.card,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastRow: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
-}));
+});

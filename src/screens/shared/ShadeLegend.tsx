@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACE.xs,
   },
-  scale: { flexDirection: 'row', alignItems: 'center', gap: 3, flexShrink: 1 },
+  scale: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 3, flexShrink: 1 },
   swatch: {
     width: 14,
     height: 14,
