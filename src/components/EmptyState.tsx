@@ -21,7 +21,7 @@ export function EmptyState({ icon, iconTone, title, message, children }: EmptySt
       <AppText role="heading" aria-level={2} variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>
-      <AppText tone="normal" isCentered>
+      <AppText tone="normal" isCentered style={styles.message}>
         {message}
       </AppText>
       {children ? <View style={styles.actions}>{children}</View> : null}
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xxl,
   },
   title: { marginTop: SPACE.md },
+  message: { maxWidth: '100%' },
   actions: { alignSelf: 'stretch', gap: SPACE.sm, marginTop: SPACE.lg },
 });
