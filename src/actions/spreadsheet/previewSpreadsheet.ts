@@ -1,6 +1,6 @@
 import { group } from 'd3-array';
+import { readParameterEntryPages } from '../../db/entryPages';
 import { getSettings } from '../../db/settings';
-import { forEachStoredValue } from '../../db/storedValues';
 import { parameterTable } from '../../db/tables';
 import { countAvailableSlots, hasProEntitlement } from '../../domain/entitlement';
 import { type Checkpoint, forEachInBatches } from '../../domain/spreadsheet/checkpoint';
@@ -31,6 +31,8 @@ export interface SpreadsheetPreview extends ImportPlan {
 }
 
 const PLANNING_SHARE = 0.8;
+// One instant can count towards other days under another UTC offset and day start.
+const DAY_MARGIN = 3;
 
 async function findNewEntries(
   db: SqlExecutor,
@@ -46,7 +48,13 @@ async function findNewEntries(
       continue;
     }
     const matcher = createDuplicateMatcher();
-    await forEachStoredValue(db, parameterId, dayRange, matcher.addStoredValue);
+    const range = {
+      startDay: dayRange.startDay - DAY_MARGIN,
+      endDay: dayRange.endDay + DAY_MARGIN,
+    };
+    await readParameterEntryPages(db, parameterId, range, entries =>
+      forEachInBatches(entries, checkpoint, matcher.addStoredEntry),
+    );
     for (const column of parameterColumns) {
       column.newEntries = [];
       await forEachInBatches(column.entries, checkpoint, entry => {

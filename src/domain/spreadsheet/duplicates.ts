@@ -1,14 +1,12 @@
-import type { EntryRecord } from '../../types';
+import type { EntryRecord, EntryValue } from '../../types';
 import { scaleValue } from '../decimal';
 import { getNameKey } from '../text';
 import { getDay, getWallClockMs, MS_PER_DAY } from '../time';
 import type { PlannedEntry } from './types';
 
 type EntryTime = Pick<EntryRecord, 'instantMs' | 'offsetMinutes' | 'dateOnly'>;
-type Value = Pick<EntryRecord, 'numValue' | 'textValue'>;
-export type StoredValue = EntryTime & Value;
 
-function createKey(timeMs: number, { numValue, textValue }: Value): string {
+function createKey(timeMs: number, { numValue, textValue }: EntryValue): string {
   // A spreadsheet program drops the milliseconds when it saves an export again.
   const seconds = Math.floor(timeMs / 1000);
   const text = textValue?.replace(/\r\n?/g, '\n') ?? '';
@@ -30,7 +28,7 @@ export function createDuplicateMatcher() {
   const byWallClock: Candidates = new Map();
 
   return {
-    addStoredValue(stored: StoredValue): void {
+    addStoredEntry(stored: EntryRecord): void {
       const candidate = { isMatched: false };
       const addCandidate = (candidates: Candidates, key: string) => {
         const sameCandidates = candidates.get(key) ?? [];

@@ -3,7 +3,7 @@ export const MAX_SPREADSHEET_MEGABYTES = 100;
 export const MAX_LINE_COUNT = 2_000_000;
 export const MAX_COLUMN_COUNT = 250;
 
-const SIGNATURE_LENGTH = 1000;
+const SIGNATURE_LENGTH = 16;
 
 /** Each reason has a message under the same key in the `spreadsheet.fileErrors` strings. */
 type FileErrorReason =
@@ -43,7 +43,7 @@ export function createBinaryFileError(fileName: string): SpreadsheetFileError {
 
 /** Rejects the text files that are picked in place of a CSV. */
 export function assertDelimitedText(fileName: string, text: string): void {
-  const prefix = text.slice(0, SIGNATURE_LENGTH).trimStart();
+  const prefix = text.trimStart().slice(0, SIGNATURE_LENGTH);
   // UTF-16 without a BOM is valid UTF-8 with a U+0000 beside each ASCII character.
   if (prefix.includes('\0')) {
     throw createBinaryFileError(fileName);

@@ -1,5 +1,5 @@
 import type { DurationUnit } from './cells/durationCell';
-import { createWordSet, foldText } from './cells/words';
+import { convertFullWidth, createWordSet, foldText } from './cells/words';
 
 const HEADER_WORDS = {
   // "Día" is absent because it folds to the DIA of a blood pressure log.
@@ -105,7 +105,7 @@ function isBracketedUnit(text: string): boolean {
 
 /** Splits "Weight (kg)", "Fat %" or "distance_km" into a name and a unit. */
 export function splitHeader(header: string): { name: string; unit: string | null } {
-  const text = header.slice(0, MAX_HEADER_LENGTH).replace(/\s+/g, ' ');
+  const text = convertFullWidth(header.slice(0, MAX_HEADER_LENGTH)).replace(/\s+/g, ' ');
   const [, bracketedName, bracketedUnit] = BRACKETED_UNIT.exec(text) ?? [];
   if (bracketedName && bracketedUnit && isBracketedUnit(bracketedUnit)) {
     return { name: formatName(bracketedName), unit: bracketedUnit };

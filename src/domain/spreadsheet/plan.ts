@@ -67,7 +67,9 @@ async function planColumn(
   context: PlanContext & ValueContext,
 ): Promise<ColumnResult> {
   const { key, title } = column;
-  const sampleTexts = column.texts.slice(0, SAMPLE_TEXT_COUNT);
+  const sampleTexts = column.texts
+    .slice(0, SAMPLE_TEXT_COUNT)
+    .map(text => truncateText(text, TEXT_LIMITS.entryText).replace(/\s+/g, ' '));
   const description = { key, title, target, includedTarget, suggestion, sampleTexts };
   const stored = context.parameters.find(
     ({ id }) => target.role === 'existing' && id === target.parameterId,

@@ -7,7 +7,7 @@ export type Answer =
   | DateOrder
   | MarkRole
   | DurationUnit
-  | ('timeOfDay' | 'duration')
+  | ('timeOfDay' | 'measure')
   | ('loop' | 'otherSource')
   | ('columnPerMeasure' | 'rowPerEntry')
   | ('dateAbove' | 'omit')

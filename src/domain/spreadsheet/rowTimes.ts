@@ -91,6 +91,8 @@ async function createDayParser(
   });
 }
 
+const parseCachedTime = memoize(parseTimeOfDay);
+
 function parseStatedTime(
   { lineNumber, dateText, timeText }: SheetRow,
   day: number | null,
@@ -105,7 +107,7 @@ function parseStatedTime(
   if (timeText === '') {
     return { wallClockMs: dateMs, offset: null, hasTime: dateMs % MS_PER_DAY !== 0 };
   }
-  const time = parseTimeOfDay(timeText);
+  const time = parseCachedTime(timeText);
   return time
     ? { wallClockMs: dateMs + time.msOfDay, offset: time.offset, hasTime: true }
     : { lineNumber, cause: 'invalidTime', text: timeText };

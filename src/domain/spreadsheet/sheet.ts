@@ -30,8 +30,8 @@ function findLineProblem(row: TableRow, dateText: string, columnCount: number): 
   if (extraCell) {
     return { lineNumber, cause: 'extraCells', text: extraCell };
   }
-  const label = /\d/.test(dateText) ? '' : dateText || cells.find(Boolean);
-  return label && isSummaryLabel(label) ? { lineNumber, cause: 'summaryRow', text: label } : null;
+  const label = dateText || (cells.find(Boolean) ?? '');
+  return isSummaryLabel(label) ? { lineNumber, cause: 'summaryRow', text: label } : null;
 }
 
 /** Appends a row to `sheet` for each row of `section`, and its cells to their columns. */

@@ -69,7 +69,7 @@ export const spreadsheet = {
     trackAndGraph: 'A Track & Graph export. Labels are kept in the notes.',
     loop: 'A Loop export. Days that were skipped, unknown or not due are left out.',
     daylio:
-      'A Daylio export. The standard moods become 1 (awful) to 5 (rad); your own become a choice.',
+      'A Daylio export. Moods become ratings from 1 (awful) to 5 (rad), or a choice if any has another name.',
     nomie: 'A Nomie export. Locations are left out.',
     nomieDaily: 'A Nomie export. It writes 0 for a day without an entry, so zeros are left out.',
     openScale: 'An openScale export. It doesn’t hold units. What wasn’t measured is left out.',
@@ -103,8 +103,8 @@ export const spreadsheet = {
     yearFirst: 'Year first',
     dateAbove: 'Use the date above',
     omit: 'Leave them out',
-    timeOfDay: 'Time of day',
-    duration: 'A duration',
+    timeOfDay: 'The entry’s time',
+    measure: 'A value',
     thousands: 'Thousands mark',
     decimal: 'Decimal mark',
     hours: 'Hours',
@@ -114,7 +114,7 @@ export const spreadsheet = {
   answerHints: {
     loop: '2 is done, 2500 is 2.5',
     otherSource: '2 is 2, 2500 is 2500',
-    duration: 'Becomes a parameter',
+    measure: 'Such as a duration',
   },
   durationParts: { hours: '{{value}} h', minutes: '{{value}} min', seconds: '{{value}} s' },
   columns: {
@@ -129,7 +129,7 @@ export const spreadsheet = {
     stored: '{{total}} already stored',
     note: 'Notes on the entries of the same row',
     ignored: 'Left out',
-    undecided: 'As written. Answer the question above to see the values.',
+    undecided: 'As written. Answer the question to see the values.',
   },
   columnSheet: {
     role: 'Import as',

@@ -71,13 +71,17 @@ export function ColumnCard({ column, areDatesKnown, onChangeTarget, onEdit }: Co
           onChange={isOn => onChangeTarget(key, isOn ? column.includedTarget : { role: 'ignored' })}
         />
       </View>
-      {parameter && (
+      {parameter ? (
         <>
           <SampleValues column={column} parameter={parameter} areDatesKnown={areDatesKnown} />
           <AppText variant="caption" tone="normal" numberOfLines={3}>
             {column.isUndecided ? t('spreadsheet.columns.undecided') : counts}
           </AppText>
         </>
+      ) : (
+        <AppText variant="caption" tone={isIncluded ? 'normal' : 'quiet'} numberOfLines={1}>
+          {joinCaption(...column.sampleTexts)}
+        </AppText>
       )}
     </Card>
   );

@@ -63,12 +63,13 @@ export function ImportIntro({ fileError }: { fileError: SpreadsheetFileError | n
       <Section title={t('spreadsheet.start.sourcesTitle')}>
         <RowCard>
           {SOURCES.map(({ key, icon }) => (
-            <ListRow
-              key={key}
-              leading={<IconBadge name={icon} />}
-              title={t(`spreadsheet.start.sources.${key}.title`)}
-              subtitle={t(`spreadsheet.start.sources.${key}.message`)}
-            />
+            <View key={key} style={styles.sourceRow}>
+              <ListRow
+                leading={<IconBadge name={icon} />}
+                title={t(`spreadsheet.start.sources.${key}.title`)}
+                subtitle={t(`spreadsheet.start.sources.${key}.message`)}
+              />
+            </View>
           ))}
         </RowCard>
       </Section>
@@ -86,6 +87,7 @@ const useStyles = createThemedStyles(palette => ({
   headline: { gap: SPACE.xs, paddingVertical: SPACE.sm },
   errorCard: { flexDirection: 'row', gap: SPACE.md, borderColor: palette.danger },
   errorText: { flex: 1, gap: 2 },
+  sourceRow: { paddingVertical: SPACE.xs },
   privacy: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   privacyText: { flexShrink: 1 },
 }));

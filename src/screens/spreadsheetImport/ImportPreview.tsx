@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { SpreadsheetPreview } from '../../actions/spreadsheet/previewSpreadsheet';
 import { RowCard } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { SheetPortal } from '../../components/sheets/SheetPortal';
+import { useLayout } from '../../context/layout';
 import type { Answer, Question } from '../../domain/spreadsheet/questions';
 import type { ColumnTarget, ImportChoices } from '../../domain/spreadsheet/types';
+import { SPACE } from '../../theme';
 import { AdjustmentList } from './AdjustmentList';
 import { ColumnCard } from './ColumnCard';
 import { ColumnSheet } from './ColumnSheet';
@@ -30,6 +33,7 @@ export function ImportPreview({
   onPickFile,
 }: ImportPreviewProps) {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const [editedKey, setEditedKey] = useState<string | null>(null);
   const { questions, columns } = preview;
   const askedQuestions = questions.filter(question => question.inferredAnswer === null);
@@ -42,7 +46,7 @@ export function ImportPreview({
   const setTarget = (key: string, target: ColumnTarget) =>
     onChangeChoices({ targets: { [key]: target } });
 
-  return (
+  const overview = (
     <>
       <PreviewSummary
         fileName={fileName}
@@ -57,22 +61,28 @@ export function ImportPreview({
           ))}
         </Section>
       )}
-      <Section title={t('spreadsheet.columns.title')}>
-        <PagedList items={columns} initialCount={COLUMN_PAGE_SIZE}>
-          {visibleColumns =>
-            visibleColumns.map(column => (
-              <ColumnCard
-                key={column.key}
-                column={column}
-                areDatesKnown={areDatesKnown}
-                onChangeTarget={setTarget}
-                onEdit={setEditedKey}
-              />
-            ))
-          }
-        </PagedList>
-      </Section>
       <ProblemList problems={preview.problems} />
+    </>
+  );
+  const columnList = (
+    <Section title={t('spreadsheet.columns.title')}>
+      <PagedList items={columns} initialCount={COLUMN_PAGE_SIZE}>
+        {visibleColumns =>
+          visibleColumns.map(column => (
+            <ColumnCard
+              key={column.key}
+              column={column}
+              areDatesKnown={areDatesKnown}
+              onChangeTarget={setTarget}
+              onEdit={setEditedKey}
+            />
+          ))
+        }
+      </PagedList>
+    </Section>
+  );
+  const details = (
+    <>
       <AdjustmentList adjustments={preview.adjustments} />
       {settledQuestions.length > 0 && (
         <Section title={t('spreadsheet.settledTitle')}>
@@ -83,6 +93,19 @@ export function ImportPreview({
           </RowCard>
         </Section>
       )}
+    </>
+  );
+
+  return (
+    <>
+      <View style={styles.panes}>
+        <View style={styles.pane}>
+          {overview}
+          {!isWide && columnList}
+          {details}
+        </View>
+        {isWide && <View style={styles.pane}>{columnList}</View>}
+      </View>
       {editedColumn && (
         <SheetPortal>
           <ColumnSheet
@@ -96,3 +119,8 @@ export function ImportPreview({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { flexDirection: 'row', gap: SPACE.xl },
+  pane: { flex: 1, gap: SPACE.md },
+});

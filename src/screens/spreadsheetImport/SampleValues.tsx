@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ValueText } from '../../components/ValueText';
 import { useFormatter } from '../../context/formatter';
-import { useLayout } from '../../context/layout';
 import { createThemedStyles } from '../../context/theme';
 import type { ParameterDraft } from '../../domain/parameterDraft';
 import type { ColumnPlan, PlannedEntry } from '../../domain/spreadsheet/types';
@@ -10,7 +9,7 @@ import { getDay, getMinuteOfDay } from '../../domain/time';
 import type { FormattedValue } from '../../i18n/valueFormat';
 import { RADIUS, SPACE } from '../../theme';
 
-const SAMPLE_COUNTS = { narrow: 3, wide: 5 };
+const SAMPLE_COUNT = 3;
 
 interface Sample {
   value: FormattedValue;
@@ -27,11 +26,10 @@ interface SampleValuesProps {
 export function SampleValues({ column, parameter, areDatesKnown }: SampleValuesProps) {
   const { formatDay, formatEntryValue, formatTime } = useFormatter();
   const styles = useStyles();
-  const sampleCount = SAMPLE_COUNTS[useLayout().isWide ? 'wide' : 'narrow'];
   const { entries } = column;
   const sampleEntries =
-    entries.length > sampleCount
-      ? [...entries.slice(0, sampleCount - 1), ...entries.slice(-1)]
+    entries.length > SAMPLE_COUNT
+      ? [...entries.slice(0, SAMPLE_COUNT - 1), ...entries.slice(-1)]
       : entries;
 
   function describeEntry(entry: PlannedEntry): Sample {

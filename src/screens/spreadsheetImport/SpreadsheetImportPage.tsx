@@ -78,6 +78,9 @@ export function SpreadsheetImportPage() {
 
   return (
     <StackScreen
+      // A new key scrolls back to the top.
+      key={openFile?.file.name ?? fileError?.reason}
+      width={openFile ? 'panes' : 'column'}
       title={t('screens.SpreadsheetImport')}
       footer={
         <NextStepButton

@@ -45,7 +45,7 @@ export function useQuestionText({ topic, columnTitle = '', example = '', options
 
   function describeOption(option: QuestionOption): OptionText {
     const { value } = option;
-    const hasHint = value === 'loop' || value === 'otherSource' || value === 'duration';
+    const hasHint = value === 'loop' || value === 'otherSource' || value === 'measure';
     return {
       value,
       label:

@@ -38,6 +38,7 @@ test.each([
   ['2024-07-25T19:05:30.25-04:00', '2024-07-25T19:05:30.250-04:00'],
   ['Thu Jul 25 2024 19:05:00 GMT+0530 (India Standard Time)', '2024-07-25T19:05:00+05:30'],
   ['2024-07-25T23:05:00Z', '2024-07-26T01:05:00+02:00'],
+  ['202407251905', '2024-07-25T19:05:00+02:00'],
   ['1709643600', '2024-03-05T14:00:00+01:00'],
   ['1709643600250', '2024-03-05T14:00:00.250+01:00'],
   ['2024-03-31 02:30', '2024-03-31T03:30:00+02:00'],
@@ -97,6 +98,24 @@ test.each([
   ]);
 });
 
+test.each(['Mar 5-11', '27 Feb - 14 Mar', 'March 2024', '5/3'])(
+  '%s is not taken for a date',
+  async date => {
+    await expect(planDates([date])).rejects.toMatchObject({ reason: 'noDateColumn' });
+  },
+);
+
+test('a start date is preferred to an end date', async () => {
+  const plan = await planText('End date,Start date,Weight\n2024-03-06,2024-03-05,70');
+  expect(listTimes(plan, 'Weight')).toEqual(['2024-03-05']);
+});
+
+test('clock times beside the date under an unknown header are a question', async () => {
+  expect(listOpenTopics(await planText('Dátum,Idő,Súly\n2024-03-05,07:05,70'))).toEqual([
+    'timeRole',
+  ]);
+});
+
 describe('a Time column beside a distance', () => {
   const text = 'Date,Time,Distance\n2024-03-05,19:59,3';
 
@@ -106,7 +125,7 @@ describe('a Time column beside a distance', () => {
 
   test('can be a duration', async () => {
     const plan = await planText(text, {
-      answers: { timeRole: 'duration', durationUnit: 'minutes' },
+      answers: { timeRole: 'measure', durationUnit: 'minutes' },
     });
     expect(getValues(plan)).toEqual({ Time: [1199], Distance: [3] });
   });

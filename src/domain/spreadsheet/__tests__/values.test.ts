@@ -89,6 +89,7 @@ test.each([
 test.each([
   ['Weight [kg]', '70', { name: 'Weight', unit: 'kg' }],
   ['distance_km', '5.25', { name: 'Distance', unit: 'km', decimals: 2, aggregation: 'sum' }],
+  ['体重（kg）', '７２．５', { name: '体重', unit: 'kg', type: 'number', decimals: 1 }],
   ['Fat %', '19', { name: 'Fat', unit: '%' }],
   ['Weight', '70 lbs', { name: 'Weight', unit: 'lbs' }],
   ['Resting HR', '58', { name: 'Resting HR', unit: null }],
@@ -112,6 +113,10 @@ test.each([
   const plan = await planCells([cell]);
   expect(getValues(plan)).toEqual({ Level: [expected] });
   expect(plan.adjustments).toEqual([{ type, columnTitle: 'Level', count: 1 }]);
+});
+
+test('drops a character that cannot be stored', async () => {
+  expect(getValues(await planCells(['so\0 tired']))).toEqual({ Level: ['so tired'] });
 });
 
 test('reports a shortened name', async () => {

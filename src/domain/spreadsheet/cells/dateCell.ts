@@ -1,8 +1,11 @@
+import { utc } from '@date-fns/utc';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 import type { DayNumber } from '../../../types';
+import { memoize } from '../../memoize';
 import { MS_PER_DAY } from '../../time';
 import { findMonth, listWords } from './monthNames';
-import { foldText } from './words';
+import { convertFullWidth, foldText } from './words';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -22,7 +25,10 @@ const DOTTED_TIME_START = /([-./]\d{2,4}\s)(?=\d{1,2}\.\d\d(?:\.\d\d)?$)/;
 const NUMERIC_DATE =
   /^(?:[\p{L}-]+[.,]*\s+)?(\d{1,4})(?:\s?[-/.年년]\s?|\s)(\d{1,2})(?:\s?[-/.月월]\s?|\s)(\d{1,4})[.,日일]?(?:\s*[(-]?\s?\p{L}*[.)]?)$/u;
 const COMPACT_DATE = /^((?:19|20)\d\d)(0[1-9]|1[0-2])([0-3]\d)$/;
-const COMPACT_DATE_TIME = /^((?:19|20)\d{6})[T_ ]?(\d\d)(\d\d)(\d\d)(Z|[+-]\d{4})?$/;
+const COMPACT_DATE_TIME = /^((?:19|20)\d{6})[T_ ]?(\d\d)(\d\d)(\d\d)?(Z|[+-]\d{4}|)$/;
+const ISO_MONTH = /^[12]\d{3}-(?:0[1-9]|1[0-2])$/;
+// In "Mar 5-11" and "27 Feb - 14 Mar" the last number is no year.
+const DATE_RANGE = /\s\d+-\d|\s-\s|–/;
 const UNIX_TIME = /^(?:(\d{9,10}(?:\.\d+)?)|(\d{12,13}))$/;
 // Serial numbers from 1954 to 2091.
 const SERIAL_DATE = /^[2-6]\d{4}(?:[.,]\d+)?$/;
@@ -32,9 +38,13 @@ const MAX_WORD_COUNT = 6;
 
 /** Splits a cell into its date and its time of day, either of which may be empty. */
 export function splitDateTime(text: string): { dateText: string; timeText: string } {
-  const expandedText = text
+  const expandedText = convertFullWidth(text)
     .replace(DIRECTION_MARKS, '')
-    .replace(COMPACT_DATE_TIME, '$1 $2:$3:$4$5');
+    .replace(
+      COMPACT_DATE_TIME,
+      (_, date, hours, minutes, seconds, zone) =>
+        `${date} ${hours}:${minutes}:${seconds ?? '00'}${zone}`,
+    );
   const match = TIME_START.exec(expandedText) ?? DOTTED_TIME_START.exec(expandedText);
   if (!match) {
     return { dateText: expandedText, timeText: '' };
@@ -54,7 +64,7 @@ function parseNamedMonthDate(text: string): DateFields | null {
   // A weekday such as "mar." (Tuesday) comes before the month or after the last number.
   const words = listWords(foldText(text.slice(0, text.lastIndexOf(second))));
   const month = words.map(findMonth).findLast(Boolean);
-  if (!month) {
+  if (!month || (second.length === 2 && first.length <= 2 && DATE_RANGE.test(text))) {
     return null;
   }
   return {
@@ -81,6 +91,11 @@ function expandYear(yearText: string, currentYear: number): string {
   return yearText.length === 2 ? String(maxYear - ((maxYear - Number(yearText)) % 100)) : yearText;
 }
 
+const getMonthRange = memoize((isoMonth: string) => {
+  const start = parseISO(isoMonth, { in: utc });
+  return { startDay: start.getTime() / MS_PER_DAY, dayCount: getDaysInMonth(start) };
+});
+
 /** The day that `fields` name in a column of `columnOrder`, or `null` if it does not exist. */
 export function resolveDay(
   { numbers: [first, second, third], order }: DateFields,
@@ -92,12 +107,11 @@ export function resolveDay(
     monthFirst: { month: first, day: second, year: third },
     yearFirst: { year: first, month: second, day: third },
   }[order ?? columnOrder];
-  const isoDate = `${expandYear(year, currentYear)}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  if (!/^[12]\d{3}-\d\d-\d\d$/.test(isoDate)) {
-    return null;
-  }
-  const instantMs = parseISO(`${isoDate}T00Z`).getTime();
-  return Number.isNaN(instantMs) ? null : instantMs / MS_PER_DAY;
+  const isoMonth = `${expandYear(year, currentYear)}-${month.padStart(2, '0')}`;
+  const monthRange = ISO_MONTH.test(isoMonth) ? getMonthRange(isoMonth) : null;
+  return monthRange && Number(day) >= 1 && Number(day) <= monthRange.dayCount
+    ? monthRange.startDay + Number(day) - 1
+    : null;
 }
 
 /** Epoch milliseconds for Unix seconds or milliseconds, otherwise `null`. */

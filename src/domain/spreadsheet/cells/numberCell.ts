@@ -1,5 +1,6 @@
 import { Fraction } from 'fraction.js';
 import { MAX_ABSOLUTE_VALUE, MAX_DECIMALS, roundHalfAwayFromZero } from '../../decimal';
+import { convertFullWidth } from './words';
 
 export type NumberMark = ',' | '.';
 export type MarkRole = 'decimal' | 'thousands';
@@ -44,7 +45,7 @@ export function parseNumberCell(text: string): NumberCell | null {
     return { literal: text, provenRoles: {}, ambiguousMark: null, unit: null };
   }
   const [, outerSign, currency, innerSign, digits, exponent = '', suffix] =
-    NUMBER_WITH_UNIT.exec(text.replace(ACCOUNTING_NEGATIVE, '-$1')) ?? [];
+    NUMBER_WITH_UNIT.exec(convertFullWidth(text).replace(ACCOUNTING_NEGATIVE, '-$1')) ?? [];
   const match = digits && (UNGROUPED_DIGITS.exec(digits) ?? GROUPED_DIGITS.exec(digits));
   if (!match) {
     return null;

@@ -7,6 +7,11 @@ export function foldText(text: string): string {
     .normalize('NFC');
 }
 
+/** Converts the full-width digits and signs of East Asian keyboards, as in "７２．５", to ASCII. */
+export function convertFullWidth(text: string): string {
+  return text.replace(/[\uFF01-\uFF5E]+/g, characters => characters.normalize('NFKC'));
+}
+
 /** `words` are separated by white space. */
 export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(foldText(words).trim().split(/\s+/));
@@ -39,7 +44,10 @@ const SUMMARY_WORDS = createWordSet(`total totals subtotal sum average avg mean 
 
 /** Whether `text` labels a row of totals or averages. */
 export function isSummaryLabel(text: string): boolean {
-  return foldText(text)
-    .split(/[\s.:]+/)
-    .some(word => SUMMARY_WORDS.has(word));
+  return (
+    !/\d/.test(text) &&
+    foldText(text)
+      .split(/[\s.:]+/)
+      .some(word => SUMMARY_WORDS.has(word))
+  );
 }

@@ -1,13 +1,12 @@
 import {
   chooseDateColumn,
-  chooseTimeColumn,
   type ColumnGroup,
   createColumnGroup,
-  createTimeGroup,
   listDateIndexes,
 } from './dateColumns';
 import type { Layout, LayoutContext } from './layout';
 import type { Section } from './sections';
+import { chooseTimeColumn, createTimeGroup } from './timeColumns';
 import { createValueSources } from './valueSources';
 
 /** Value columns that share one date and time. */

@@ -41,9 +41,11 @@ export function describeColumn(
   overrides: Partial<ColumnSpec> = {},
 ): ColumnSpec {
   const title = titles[index] ?? '';
-  const occurrence = titles.slice(0, index).filter(other => other === title).length;
+  const occurrence = titles
+    .slice(0, index)
+    .filter(other => getNameKey(other) === getNameKey(title)).length;
   return {
-    key: `column:${occurrence}:${title}`,
+    key: `column:${occurrence}:${getNameKey(title)}`,
     index,
     title,
     ...splitHeader(title),
