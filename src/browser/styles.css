@@ -16,6 +16,7 @@
 
 :root {
   --focus-ring: 2px solid #4f9a57;
+  caret-color: #4f9a57;
   color-scheme: light dark;
   background: light-dark(#f4f6f3, #151718);
   scrollbar-color: #88888866 transparent;
@@ -32,6 +33,10 @@ body,
 
 #root {
   display: flex;
+}
+
+::selection {
+  background: #4f9a5766;
 }
 
 :focus-visible {

@@ -1,13 +1,6 @@
 import { type ReactNode, useContext, useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../context/layout';
@@ -17,13 +10,14 @@ import { RADIUS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { ColorDot } from '../ColorDot';
 import { IconButton } from '../controls/Button';
+import { SheetBody, type SheetBodyProps } from './SheetBody';
 import { SheetActiveContext, useRegisterOpenSheet } from './SheetHost';
 import { useDismissKeys } from './useDismissKeys';
 
 const ENTER_DISTANCE = 80;
 const DISMISS_DRAG_DISTANCE = 80;
 
-interface SheetProps {
+interface SheetProps extends SheetBodyProps {
   title: string;
   subtitle?: string | null;
   dotColor?: string;
@@ -31,7 +25,6 @@ interface SheetProps {
   actions?: ReactNode;
   /** Stays in view below the scrolling body and above the keyboard. */
   footer?: ReactNode;
-  children?: ReactNode;
   /** Called for the close button, the backdrop, a downward drag, Back and Escape. */
   onClose(): void;
 }
@@ -43,8 +36,8 @@ export function Sheet({
   dotColor,
   actions,
   footer,
-  children,
   onClose,
+  ...bodyProps
 }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -131,13 +124,7 @@ export function Sheet({
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
+          <SheetBody {...bodyProps} />
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -180,6 +167,5 @@ const useStyles = createThemedStyles(palette => ({
     paddingVertical: SPACE.xs,
   },
   titles: { flex: 1 },
-  body: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
   footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
 }));

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../context/useRequiredContext';
+import { TouchBlocker } from './TouchBlocker';
 
 interface PortalContent {
   node: ReactNode;
@@ -18,6 +19,7 @@ interface PortalContent {
 interface SheetRegistry {
   setPortal(portalId: string, content: PortalContent | null): void;
   adjustOpenCount(delta: number): void;
+  blockTouches(): void;
 }
 
 const RegistryContext = createContext<SheetRegistry | null>(null);
@@ -36,6 +38,7 @@ interface SheetHostProps {
 export function SheetHost({ children, overlay }: SheetHostProps) {
   const [portals, setPortals] = useState<ReadonlyMap<string, PortalContent>>(new Map());
   const [openCount, setOpenCount] = useState(0);
+  const [blockCount, setBlockCount] = useState(0);
   const registry = useMemo<SheetRegistry>(
     () => ({
       setPortal: (portalId, content) =>
@@ -49,6 +52,7 @@ export function SheetHost({ children, overlay }: SheetHostProps) {
           return next;
         }),
       adjustOpenCount: delta => setOpenCount(count => count + delta),
+      blockTouches: () => setBlockCount(count => count + 1),
     }),
     [],
   );
@@ -69,6 +73,7 @@ export function SheetHost({ children, overlay }: SheetHostProps) {
         </View>
       ))}
       <SheetOpenContext value={openCount > 0}>{overlay}</SheetOpenContext>
+      {blockCount > 0 && <TouchBlocker key={blockCount} />}
     </RegistryContext>
   );
 }
@@ -89,6 +94,12 @@ export function useRegisterOpenSheet(isOpen: boolean): void {
     adjustOpenCount(Number(isOpen));
     return () => adjustOpenCount(-Number(isOpen));
   }, [adjustOpenCount, isOpen]);
+}
+
+/** Keeps the second tap of a double tap from reaching a control that the closed sheet covered. */
+export function useBlockTouchesOnClose(): void {
+  const { blockTouches } = useRequiredContext(RegistryContext);
+  useLayoutEffect(() => () => blockTouches(), [blockTouches]);
 }
 
 export function useIsSheetOpen(): boolean {

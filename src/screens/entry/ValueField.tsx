@@ -25,6 +25,7 @@ export function ValueField({ form, parameter, onSubmit }: ValueFieldProps) {
   if (parameter.type === 'text') {
     return (
       <TextField
+        {...form.getFocusProps(parameter.id)}
         label={t('entry.value')}
         placeholder={t('entry.textPlaceholder')}
         multiline

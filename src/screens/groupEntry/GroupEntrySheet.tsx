@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addEntries } from '../../actions/entries';
 import { Button } from '../../components/controls/Button';
@@ -32,14 +31,6 @@ function GroupForm({ group, parameters, date }: GroupFormProps) {
   const numberFieldIds = parameters.filter(({ type }) => type === 'number').map(({ id }) => id);
   const nextFieldId =
     keypadParameter && numberFieldIds[numberFieldIds.indexOf(keypadParameter.id) + 1];
-  const invalidFieldId = numberFieldIds.find(id => form.getError(id));
-
-  // The focus scrolls a rejected field into view.
-  useEffect(() => {
-    if (invalidFieldId) {
-      activateField(invalidFieldId);
-    }
-  }, [activateField, invalidFieldId]);
 
   function saveEntries(): void {
     form.submit(async context => {

@@ -24,11 +24,11 @@ export function GroupField({ form, parameter, onSubmit }: GroupFieldProps) {
   if (parameter.type === 'text') {
     return (
       <TextField
+        {...form.getFocusProps(parameter.id)}
         label={parameter.name}
         multiline
         value={text}
         error={error}
-        onFocus={() => form.activateField(parameter.id)}
         onChangeText={newText => form.changeText(parameter, newText)}
       />
     );

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { ColorDot } from '../../components/ColorDot';
 import { Toggle } from '../../components/controls/Toggle';
 import { Touchable } from '../../components/controls/Touchable';
+import { Icon } from '../../components/icons/Icon';
 import { useFormatter } from '../../context/formatter';
 import { useServices } from '../../context/services';
 import { useRunAction } from '../../context/useRunAction';
@@ -63,6 +64,7 @@ export function ReminderCard({ planned, canNotify, nowMs, onEdit }: ReminderCard
           <AppText variant="bodyBold" tone={tone} style={styles.name}>
             {subject.name}
           </AppText>
+          {reminder.groupId !== null && <Icon name="group" size={15} tone="quiet" />}
         </View>
         <AppText variant="caption" tone={status === 'overLimit' ? 'danger' : 'quiet'}>
           {joinCaption(

@@ -37,7 +37,7 @@ export function EntryDetails({ form }: { form: EntryForm }) {
 
   function applyShortcut(): void {
     changeDay(shortcutDay);
-    form.focusKeypadInput();
+    form.focusActiveInput();
   }
 
   return (
@@ -78,12 +78,12 @@ export function EntryDetails({ form }: { form: EntryForm }) {
       </View>
       {isNoteOpen && (
         <TextField
+          {...form.getFocusProps(null)}
           label={t('entry.note')}
           multiline
           autoFocus={!hasStoredNote}
           value={form.note}
           error={form.getError('note')}
-          onFocus={() => form.activateField(null)}
           onChangeText={form.changeNote}
         />
       )}

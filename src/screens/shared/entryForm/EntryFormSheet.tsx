@@ -5,6 +5,7 @@ import { Button } from '../../../components/controls/Button';
 import { ErrorText } from '../../../components/ErrorText';
 import { DiscardGuard } from '../../../components/sheets/DiscardGuard';
 import { Sheet } from '../../../components/sheets/Sheet';
+import { useBlockTouchesOnClose } from '../../../components/sheets/SheetHost';
 import { SPACE } from '../../../theme';
 import { EntryDetails } from './EntryDetails';
 import { Keypad } from './Keypad';
@@ -29,6 +30,7 @@ export function EntryFormSheet({
   ...sheetProps
 }: EntryFormSheetProps) {
   const { t } = useTranslation();
+  useBlockTouchesOnClose();
   const isKeypadFixed = useWindowDimensions().height >= MIN_FIXED_KEYPAD_WINDOW_HEIGHT;
   const changedParameters = form.parameters.filter(form.isValueChanged);
   // One number or option is quicker to enter again than a question is to answer.
@@ -52,7 +54,7 @@ export function EntryFormSheet({
     </>
   );
   return (
-    <Sheet {...sheetProps} footer={footer}>
+    <Sheet {...sheetProps} activeInputRef={form.activeInputRef} footer={footer}>
       {children}
       <EntryDetails form={form} />
       {!isKeypadFixed && keypad}

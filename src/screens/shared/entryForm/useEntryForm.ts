@@ -32,12 +32,22 @@ export function useEntryForm({ parameters, date = '', storedEntry }: EntryFormOp
   const [note, setNote] = useState(initialNote);
   const [pickedTime, setPickedTime] = useState<EntryTime>();
   const [activeParameterId, setActiveParameterId] = useState(parameters[0]?.id ?? null);
-  const keypadInputRef = useRef<TextInput>(null);
+  const activeInputRef = useRef<TextInput>(null);
   const keypadParameter = parameters.find(
     ({ id, type }) => id === activeParameterId && type === 'number',
   );
+  const invalidParameterId = parameters.find(
+    ({ id }) => submission.getError(id) ?? submission.getError('value'),
+  )?.id;
 
-  useEffect(() => keypadInputRef.current?.focus(), [activeParameterId]);
+  useEffect(() => activeInputRef.current?.focus(), [activeParameterId]);
+
+  // The focus scrolls a rejected field into view.
+  useEffect(() => {
+    if (invalidParameterId) {
+      setActiveParameterId(invalidParameterId);
+    }
+  }, [invalidParameterId]);
 
   function getInitialText({ duration }: Parameter): string {
     const numValue = storedEntry?.numValue ?? null;
@@ -56,7 +66,7 @@ export function useEntryForm({ parameters, date = '', storedEntry }: EntryFormOp
 
   const isValueChanged = (parameter: Parameter) =>
     getDraft(parameter).text !== getInitialText(parameter);
-  const focusKeypadInput = () => keypadInputRef.current?.focus();
+  const focusActiveInput = () => activeInputRef.current?.focus();
 
   return {
     ...submission,
@@ -73,13 +83,18 @@ export function useEntryForm({ parameters, date = '', storedEntry }: EntryFormOp
 
     /** The number field that the keypad edits; there is none while the system keyboard is in use. */
     keypadParameter,
-    keypadInputRef,
-    focusKeypadInput,
+    activeInputRef,
+    focusActiveInput,
     activateField: setActiveParameterId,
+    /** Props for the text input of a parameter, or of the note when `parameterId` is `null`. */
+    getFocusProps: (parameterId: string | null) => ({
+      ref: parameterId === activeParameterId ? activeInputRef : null,
+      onFocus: () => setActiveParameterId(parameterId),
+    }),
     pressKey(key: KeypadKey): void {
       if (keypadParameter) {
         submission.clearError();
-        focusKeypadInput();
+        focusActiveInput();
         updateDraft(keypadParameter, draft => applyKeypadKey(draft, key));
       }
     },
