@@ -3,7 +3,7 @@ export const editor = {
   namePlaceholder: 'What do you want to track?',
   type: 'Type',
   typeHints: {
-    number: 'Any amount or measurement, such as 72.5 kg.',
+    number: 'An amount, such as 72.5 kg or 250 ml.',
     duration: 'A length of time, such as 7:30 or 0:47:30.',
     boolean: 'Something that you did or didn’t do.',
     rating: 'How it was, from 1 to 5.',

@@ -4,7 +4,7 @@ import { createParameterDraft, type ParameterDraft, parseBound } from '../../dom
 import type { Formatter } from '../../i18n/formatter';
 import type { Parameter } from '../../types';
 
-export interface OptionValue {
+interface OptionValue {
   key: number;
   /** The name that entries have; `null` for an option that was never saved. */
   storedName: string | null;
