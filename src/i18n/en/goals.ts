@@ -60,11 +60,6 @@ export const goals = {
     message: 'A goal needs a number, yes/no or rating parameter.',
     action: 'Create a parameter',
   },
-  locked: {
-    title: 'Goals are part of Pro',
-    message: 'Set targets and follow your streaks. Any goals that you set earlier are kept.',
-    action: 'See Daynotch Pro',
-  },
   editor: {
     parameter: 'Parameter',
     comparison: 'Comparison',

@@ -32,6 +32,7 @@ export const pro = {
     charts: { title: 'More charts', message: 'Bars, time of day, Overview and heat maps' },
     widgets: { title: 'Home-screen widgets', message: 'Your figures at a glance on your phone' },
   },
+  seePro: 'See Daynotch Pro',
   plans: 'Plan',
   loadingPrices: 'Getting prices from the store…',
   purchase: 'Get Pro',

@@ -15,28 +15,9 @@ import type { SqlExecutor } from '../../services/sql';
 import { NotFoundPage } from '../notFound/NotFoundPage';
 import type { RootRoutes, RouteProps } from '../routes';
 import { GoalEditorSheet, type GoalEditorSubject } from '../shared/goals/GoalEditorSheet';
+import { LockedPage } from '../shared/LockedPage';
 import { useOpenNewParameter } from '../shared/useOpenNewParameter';
 import { GoalList } from './GoalList';
-
-function LockedGoalsPage() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <StackScreen title={t('screens.Goals')}>
-      <EmptyState
-        icon="lock"
-        iconTone="gold"
-        title={t('goals.locked.title')}
-        message={t('goals.locked.message')}
-      >
-        <Button
-          label={t('goals.locked.action')}
-          onPress={() => navigation.navigate('Upgrade', { feature: 'goals' })}
-        />
-      </EmptyState>
-    </StackScreen>
-  );
-}
 
 /** `onCreate` is absent while no parameter can have a goal. */
 function NoGoals({ onCreate }: { onCreate?(): void }) {
@@ -78,7 +59,7 @@ export function GoalsPage({ route }: RouteProps<'Goals'>) {
   }
 
   if (!catalog.isPro) {
-    return <LockedGoalsPage />;
+    return <LockedPage title={t('screens.Goals')} feature="goals" />;
   }
   if (linkedId !== undefined && !linkedParameter) {
     return <NotFoundPage />;

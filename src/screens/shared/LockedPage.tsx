@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { StackScreen } from '../../components/Screen';
+import type { ProFeature } from '../../types';
+
+interface LockedPageProps {
+  title: string;
+  feature: Extract<ProFeature, 'goals' | 'widgets' | 'overview'>;
+}
+
+/** Replaces a Pro page for a free user, who reaches it through a link or a lapse. */
+export function LockedPage({ title, feature }: LockedPageProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <StackScreen title={title}>
+      <EmptyState
+        icon="lock"
+        iconTone="gold"
+        title={t(`pro.reasons.${feature}.title`)}
+        message={t(`pro.reasons.${feature}.message`)}
+      >
+        <Button
+          label={t('pro.seePro')}
+          onPress={() => navigation.navigate('Upgrade', { feature })}
+        />
+      </EmptyState>
+    </StackScreen>
+  );
+}
