@@ -17,7 +17,7 @@ test('a link shows a free user the lock and no figures', async ({ page, openApp 
   await openApp({ path: '/overview', parameters: PARAMETERS });
   await expect(page.getByRole('heading', { name: 'Overview is part of Pro' })).toBeVisible();
   await expect(page.getByRole('img', { name: 'Coffee' })).toBeHidden();
-  await page.getByRole('button', { name: 'See what Pro includes' }).click();
+  await page.getByRole('button', { name: 'See Daynotch Pro' }).click();
   await expect(page.getByRole('dialog', { name: 'Daynotch Pro' })).toBeVisible();
 });
 

@@ -72,7 +72,7 @@ test('each Pro control shows a lock and opens the Upgrade sheet', async ({ page,
   await expectLock('Goals', 'Goals are part of Pro');
   await expectLock('Widgets', 'Widgets are part of Pro');
   await openTab(page, 'Charts');
-  await expectLock('Overview', 'Overviews are part of Pro');
+  await expectLock('Overview', 'Overview is part of Pro');
 });
 
 test('a link shows a free user no goals', async ({ page, openApp }) => {

@@ -5,8 +5,4 @@ export const overview = {
   heatMapLabel: 'Heat map of {{name}}, {{period}}: {{daysLogged}}',
   emptyTitle: 'Nothing to show yet',
   emptyMessage: 'Create a parameter and log it, and it appears here beside all the others.',
-  lockedTitle: 'Overview is part of Pro',
-  lockedMessage:
-    'See all your parameters side by side by day, week or month, with a heat map of each year.',
-  lockedAction: 'See what Pro includes',
 };

@@ -22,7 +22,7 @@ export const pro = {
       message: 'See which hours your entries fall in.',
     },
     overview: {
-      title: 'Overviews are part of Pro',
+      title: 'Overview is part of Pro',
       message: 'Every parameter side by side, and a year at a glance.',
     },
   },

@@ -22,7 +22,6 @@ export const widgets = {
     message: 'A widget shows one of your parameters. Create one first.',
     action: 'Create a parameter',
   },
-  locked: { title: 'Widgets are part of Pro', action: 'See Pro' },
   placement: {
     title: 'How to place one',
     android: [

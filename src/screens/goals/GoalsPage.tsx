@@ -59,7 +59,7 @@ export function GoalsPage({ route }: RouteProps<'Goals'>) {
   }
 
   if (!catalog.isPro) {
-    return <LockedPage title={t('screens.Goals')} feature="goals" />;
+    return <LockedPage feature="goals" />;
   }
   if (linkedId !== undefined && !linkedParameter) {
     return <NotFoundPage />;

@@ -4,6 +4,7 @@ import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { StackScreen } from '../../components/Screen';
 import { useCatalog } from '../../context/catalog';
+import { LockedPage } from '../shared/LockedPage';
 import { OverviewList } from './OverviewList';
 
 export function OverviewPage() {
@@ -13,21 +14,7 @@ export function OverviewPage() {
   const title = t('screens.Overview');
 
   if (!isPro) {
-    return (
-      <StackScreen title={title}>
-        <EmptyState
-          icon="lock"
-          iconTone="gold"
-          title={t('overview.lockedTitle')}
-          message={t('overview.lockedMessage')}
-        >
-          <Button
-            label={t('overview.lockedAction')}
-            onPress={() => navigation.navigate('Upgrade', { feature: 'overview' })}
-          />
-        </EmptyState>
-      </StackScreen>
-    );
+    return <LockedPage feature="overview" />;
   }
   if (activeParameters.length === 0) {
     return (

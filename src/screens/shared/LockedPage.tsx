@@ -3,19 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { StackScreen } from '../../components/Screen';
-import type { ProFeature } from '../../types';
 
-interface LockedPageProps {
-  title: string;
-  feature: Extract<ProFeature, 'goals' | 'widgets' | 'overview'>;
-}
+const PAGE_NAMES = { goals: 'Goals', widgets: 'Widgets', overview: 'Overview' } as const;
 
 /** Replaces a Pro page for a free user, who reaches it through a link or a lapse. */
-export function LockedPage({ title, feature }: LockedPageProps) {
+export function LockedPage({ feature }: { feature: keyof typeof PAGE_NAMES }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <StackScreen title={title}>
+    <StackScreen title={t(`screens.${PAGE_NAMES[feature]}`)}>
       <EmptyState
         icon="lock"
         iconTone="gold"

@@ -9,35 +9,15 @@ import { QueryView } from '../../components/QueryView';
 import { StackScreen } from '../../components/Screen';
 import { SheetPortal } from '../../components/sheets/SheetPortal';
 import { useCatalog } from '../../context/catalog';
-import { useProGate } from '../../context/proGate';
 import { useServices } from '../../context/services';
 import { useLiveQuery } from '../../context/useLiveQuery';
 import type { SqlExecutor } from '../../services/sql';
 import type { WidgetHost } from '../../services/widgets';
 import { NotFoundPage } from '../notFound/NotFoundPage';
+import { LockedPage } from '../shared/LockedPage';
 import { PlacementSteps } from './PlacementSteps';
 import { SetupList } from './SetupList';
 import { createWidgetDraft, WidgetEditorSheet } from './WidgetEditorSheet';
-
-function LockedPage() {
-  const { t } = useTranslation();
-  const { requirePro } = useProGate();
-  return (
-    <StackScreen title={t('screens.Widgets')}>
-      <EmptyState
-        icon="lock"
-        iconTone="gold"
-        title={t('widgets.locked.title')}
-        message={t('widgets.empty.message')}
-      >
-        <Button
-          label={t('widgets.locked.action')}
-          onPress={() => requirePro('widgets', () => {})}
-        />
-      </EmptyState>
-    </StackScreen>
-  );
-}
 
 /** `onCreate` is absent while there is no parameter for a widget to show. */
 function NoSetups({ onCreate }: { onCreate?(): void }) {
@@ -103,5 +83,5 @@ export function WidgetsPage() {
   if (!widgets) {
     return <NotFoundPage />;
   }
-  return isPro ? <SetupsPage platform={widgets.platform} /> : <LockedPage />;
+  return isPro ? <SetupsPage platform={widgets.platform} /> : <LockedPage feature="widgets" />;
 }
