@@ -26,6 +26,7 @@ interface ChartLegendProps {
 
 export function ChartLegend({ items, isVertical }: ChartLegendProps) {
   const { t } = useTranslation();
+  const qualifierSeparator = isVertical ? '\n' : ' ';
   return (
     <View
       role="list"
@@ -41,6 +42,11 @@ export function ChartLegend({ items, isVertical }: ChartLegendProps) {
             style={isVertical ? styles.columnLabel : styles.rowLabel}
           >
             {item.label}
+            {item.qualifier ? (
+              <AppText variant="caption" tone="quiet">
+                {qualifierSeparator + item.qualifier}
+              </AppText>
+            ) : null}
           </AppText>
           {item.value ? <AppText variant="captionBold">{item.value}</AppText> : null}
         </View>

@@ -4,6 +4,9 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from './Touchable';
 
+// More segments need less padding to fit on one line at 320 points.
+const MAX_PADDED_SEGMENTS = 5;
+
 interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; accessibilityLabel?: string }[];
@@ -18,6 +21,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isCrowded = options.length > MAX_PADDED_SEGMENTS;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -31,7 +35,13 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <View
+              style={[
+                styles.thumb,
+                isCrowded && styles.narrowThumb,
+                isSelected && styles.selectedThumb,
+              ]}
+            >
               <AppText variant="captionBold" tone={isSelected ? 'action' : 'quiet'} isCentered>
                 {option.label}
               </AppText>
@@ -62,8 +72,9 @@ const useStyles = createThemedStyles(palette => ({
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.xs / 2,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.control - 3,
   },
+  narrowThumb: { paddingHorizontal: SPACE.xs / 2 },
   selectedThumb: { backgroundColor: palette.control },
 }));

@@ -5,7 +5,7 @@ export const chart = {
   noData: 'no data',
   legend: 'Legend',
   sides: { left: 'left', right: 'right' },
-  qualifiedName: '{{name}} ({{qualifiers}})',
+  qualifiers: '({{qualifiers}})',
   trend: '7-day trend',
   note: 'Note',
   target: 'Goal {{value}}',

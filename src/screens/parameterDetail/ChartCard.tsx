@@ -23,7 +23,7 @@ import {
 } from '../../types';
 import { ChartTypeChips } from '../shared/ChartTypeChips';
 import { BucketChip } from './BucketChip';
-import { buildDetailChartSpec, canShowTrend } from './detailChartSpec';
+import { buildDetailChartSpec, canShowTrend, showsTrendByDefault } from './detailChartSpec';
 
 const CHART_HEIGHTS = { narrow: 190, wide: 280 };
 
@@ -47,7 +47,8 @@ export function ChartCard({
   const context = useChartContext();
   const height = CHART_HEIGHTS[useLayout().isWide ? 'wide' : 'narrow'];
   const [hourlyMetric, setHourlyMetric] = useState<HourlyMetric>('count');
-  const [showsTrend, setShowsTrend] = useState(true);
+  const [trendChoice, setTrendChoice] = useState<boolean | null>(null);
+  const showsTrend = trendChoice ?? showsTrendByDefault(detail);
   const spec = useMemo(
     () =>
       chartType === 'pie'
@@ -70,7 +71,7 @@ export function ChartCard({
           {canShowTrend(detail) && (
             <Chip
               label={t(showsTrend ? 'detail.hideTrend' : 'detail.showTrend')}
-              onPress={() => setShowsTrend(!showsTrend)}
+              onPress={() => setTrendChoice(!showsTrend)}
             />
           )}
         </View>

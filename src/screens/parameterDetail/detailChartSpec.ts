@@ -6,12 +6,14 @@ import { createTimeAxis } from '../../components/charts/builders/timeAxis';
 import type { ChartSpec } from '../../components/charts/geometry/types';
 import type { DayNote } from '../../db/distributions';
 import { listEntryPoints } from '../../domain/chartBuckets';
+import { countDays } from '../../domain/periods';
 import { isQuantity } from '../../domain/periodStatistics';
 import { listTrendPoints, type SeriesPoint } from '../../domain/series';
 import type { ChartType, HourlyMetric } from '../../types';
 
 // Fewer daily values are easier to read without a trend.
 const MIN_TREND_DAYS = 10;
+const MIN_DAILY_LOGGED_SHARE = 2 / 3;
 
 const noteBisector = bisector((dayNote: DayNote) => dayNote.day);
 
@@ -28,6 +30,11 @@ export function canShowTrend({ parameter, chartType, bucket, days }: ParameterDe
     days.length >= MIN_TREND_DAYS &&
     isQuantity(parameter)
   );
+}
+
+/** The trend suits what is logged most days. Occasional entries matter one by one. */
+export function showsTrendByDefault({ days, chartRange }: ParameterDetail): boolean {
+  return days.length >= countDays(chartRange) * MIN_DAILY_LOGGED_SHARE;
 }
 
 /** Gives `point` the note of the last day within it that has one. */

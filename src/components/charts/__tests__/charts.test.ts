@@ -51,6 +51,10 @@ function listReadings({ series, xAxis }, seriesIndex = 0) {
   return points.map(point => `${xAxis.formatInterval(point)}: ${scale.formatValue(point.value)}`);
 }
 
+function listLegendTexts(spec, layout) {
+  return listSeriesLegend(spec, layout).map(({ label, qualifier }) => `${label} ${qualifier}`);
+}
+
 function listTickLabels({ axes }) {
   return axes.map(({ ticks }) => ticks.map(({ label }) => label).join(' '));
 }
@@ -90,10 +94,12 @@ describe('value axes', () => {
   it('gives two units a labelled axis each', async () => {
     const { spec, layout } = await loadChart({ parameters: [steps, mood] });
     expect(listTickLabels(layout)).toEqual(['4k 6k 8k 10k 12k', '1 2 3 4 5']);
-    expect(listSeriesLegend(spec, layout).map(({ label }) => label)).toEqual([
-      'Steps (left)',
-      'Mood (1–5, right)',
-    ]);
+    expect(listLegendTexts(spec, layout)).toEqual(['Steps (left)', 'Mood (1–5, right)']);
+  });
+
+  it('fits bars to the grid lines of a rating beside them', async () => {
+    const { layout } = await loadChart({ parameters: [steps, mood] }, { chartType: 'bar' });
+    expect(listTickLabels(layout)).toEqual(['0 2.5k 5k 7.5k 10k 12.5k', '0 1 2 3 4 5']);
   });
 
   it('gives three units a lane each', async () => {
@@ -152,7 +158,7 @@ describe('series of 3, 1 and 0 points', () => {
     const [lineColor, dotColor] = spec.series.map(({ color }) => color.toLowerCase());
     expect(shapes.flatMap(({ stroke }) => stroke ?? [])).toEqual([lineColor]);
     expect(shapes.map(({ fill }) => fill)).toContain(dotColor);
-    expect(listSeriesLegend(spec, layout)[2].label).toBe('None (no data)');
+    expect(listLegendTexts(spec, layout)[2]).toBe('None (no data)');
   });
 
   it('have a spoken summary', async () => {

@@ -5,6 +5,8 @@ import type { ChartSeries, ChartSpec, HorizontalAxis } from '../geometry/types';
 
 export interface LegendItem {
   label: string;
+  /** Follows the label in quiet text: "(kg, left)". */
+  qualifier?: string;
   symbol: 'dot' | 'line' | 'dashes' | 'circle';
   /** A stored colour; the default is the text colour. */
   color?: string;
@@ -62,7 +64,8 @@ export function listSeriesLegend(
         : [item.scale.unit, side && t(`chart.sides.${side}`)].filter(Boolean).join(', ');
     const isQualified = qualifiers !== '' && mark !== 'stackedBar';
     return {
-      label: isQualified ? t('chart.qualifiedName', { name: item.name, qualifiers }) : item.name,
+      label: item.name,
+      qualifier: isQualified ? t('chart.qualifiers', { qualifiers }) : undefined,
       symbol: 'dot',
       color: item.color,
     };

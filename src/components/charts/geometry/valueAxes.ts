@@ -45,10 +45,10 @@ function createAxes(
   arrangement: AxisArrangement,
   maxIntervalCount: number,
 ) {
-  const listTicks = (group: ScaleGroup, minIntervalCount?: number) =>
+  const listTicks = (group: ScaleGroup, minIntervalCount = 1) =>
     listValueTicks(listPlottedValues(group, mark), group.scale.kind, {
       includesZero: isBarMark(mark),
-      maxIntervalCount,
+      maxIntervalCount: Math.max(maxIntervalCount, minIntervalCount),
       minIntervalCount,
     });
   const sharedIntervalCount =
