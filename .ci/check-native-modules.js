@@ -34,6 +34,16 @@ for (const name of nativePackages) {
   assert.ok(platforms?.android && platforms.ios, `${name} is not autolinked on both platforms`);
 }
 
+// Notifee looks this getter up by reflection and loses its Android events without it.
+const entryPointSource = readFileSync(
+  'node_modules/react-native/ReactAndroid/src/main/java/com/facebook/react/defaults/DefaultNewArchitectureEntryPoint.kt',
+  'utf8',
+);
+assert.ok(
+  /va[lr] bridgelessEnabled/.test(entryPointSource),
+  'Notifee needs the bridgelessEnabled getter of React Native',
+);
+
 runCli('codegen', '--source', 'app', '--outputPath', outputDirectory);
 const expectedMethods = listMethodNames(
   findGeneratedFile('NativeDaynotchSystemSpec.java'),
