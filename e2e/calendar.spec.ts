@@ -45,11 +45,13 @@ test('a day with more parameters than dots shows how many more', async ({ page, 
 });
 
 test('the month changes by swipe, arrow, jump and Today', async ({ page, openApp }) => {
-  await openApp({ path: '/calendar', parameters: PARAMETERS });
+  // At this width the swipe starts and ends on one day.
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await openApp({ path: '/calendar', parameters: PARAMETERS, fillsWindow: true });
   const cell = await page.getByRole('radio', { name: '13 January' }).boundingBox();
-  await page.mouse.move(cell.x + 1, cell.y + 20);
+  await page.mouse.move(cell.x + 4, cell.y + 20);
   await page.mouse.down();
-  await page.mouse.move(cell.x + 140, cell.y + 20, { steps: 8 });
+  await page.mouse.move(cell.x + 90, cell.y + 20, { steps: 20 });
   await page.mouse.up();
   await expect(page.getByRole('radiogroup', { name: 'December 2026' })).toBeVisible();
   await page.getByRole('button', { name: 'Previous month' }).click();

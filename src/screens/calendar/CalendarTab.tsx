@@ -54,6 +54,17 @@ export function CalendarTab() {
     ),
   );
 
+  // A browser ends a mouse swipe with a click on the outgoing grid, which must not undo the swipe.
+  const selectDay = useCallback(
+    (day: DayNumber) =>
+      setChosenDay(currentDay =>
+        containsDay(getPeriodRange(currentDay ?? today, 'month', weekStart), day)
+          ? day
+          : currentDay,
+      ),
+    [today, weekStart],
+  );
+
   function showMonth(day: DayNumber): void {
     const range = getPeriodRange(day, 'month', weekStart);
     setChosenDay(containsDay(range, today) ? null : range.startDay);
@@ -69,7 +80,7 @@ export function CalendarTab() {
         <MonthCard
           month={month}
           selectedDay={selectedDay}
-          onSelectDay={setChosenDay}
+          onSelectDay={selectDay}
           onSwipe={stepMonth}
         />
       )}
@@ -141,5 +152,4 @@ const styles = StyleSheet.create({
   monthPane: { flex: 4 },
   monthContent: { paddingLeft: SPACE.lg, paddingBottom: SPACE.lg },
   dayPane: { flex: 3 },
-  listHeader: { gap: SPACE.xs },
 });

@@ -62,22 +62,26 @@ export const ParameterCard = memo(function OverviewCard({
     <Card style={styles.card}>
       <Touchable label={null} onPress={openDetail} style={styles.header}>
         <ColorDot color={parameter.color} />
-        <AppText variant="bodyBold" style={styles.name}>
-          {parameter.name}
-        </AppText>
-        {series && (
-          <View style={styles.summary}>
-            {!isCountAggregation(parameter, aggregation) && (
-              <AppText variant="caption" tone="quiet">
-                {formatAggregationName(parameter, aggregation)}
-              </AppText>
-            )}
-            <ValueText
-              value={formatSummary(parameter, series.summary, aggregation)}
-              variant="bodyBold"
-            />
-          </View>
-        )}
+        <View style={styles.titles}>
+          <AppText variant="bodyBold" style={styles.text}>
+            {parameter.name}
+          </AppText>
+          {series && (
+            <View style={[styles.summary, styles.text]}>
+              {!isCountAggregation(parameter, aggregation) && (
+                <AppText variant="caption" tone="quiet">
+                  {formatAggregationName(parameter, aggregation)}
+                </AppText>
+              )}
+              <View style={styles.text}>
+                <ValueText
+                  value={formatSummary(parameter, series.summary, aggregation)}
+                  variant="bodyBold"
+                />
+              </View>
+            </View>
+          )}
+        </View>
         <Icon name="chevronRight" size={16} tone="quiet" />
       </Touchable>
       <View style={isYear ? styles.heatMap : styles.cells}>
@@ -96,15 +100,15 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: SPACE.xs,
   },
-  name: { flex: 1 },
-  summary: {
+  titles: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'flex-end',
-    columnGap: 6,
-    maxWidth: '55%',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
   },
+  text: { flexShrink: 1, maxWidth: '100%' },
+  summary: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   cells: { minHeight: PERIOD_CELL_HEIGHT },
   heatMap: { minHeight: 140 },
 });
