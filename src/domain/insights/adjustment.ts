@@ -42,3 +42,12 @@ export function removeTrendAndWeekdays(
   const minSumOfSquares = MIN_RESIDUAL_SHARE * sumsqrd(detrendedValues) + ROUNDING_TOLERANCE;
   return sumsqrd(residuals) > minSumOfSquares ? residuals : residuals.map(() => 0);
 }
+
+/** `values` without their trend and weekday means, around their overall mean. */
+export function listAdjustedValues(
+  days: readonly DayNumber[],
+  values: readonly number[],
+): number[] {
+  const overallMean = mean(values);
+  return removeTrendAndWeekdays(days, values).map(residual => overallMean + residual);
+}

@@ -1,6 +1,6 @@
 import { rollups, sort } from 'd3-array';
 import type { Parameter } from '../../types';
-import { TREND_WINDOW_SIZE } from './adjustment';
+import { listAdjustedValues, TREND_WINDOW_SIZE } from './adjustment';
 import { type Association, getResiduals, testAssociation } from './association';
 import { compareGroups, correlateValues, type Evidence } from './evidence';
 import {
@@ -98,8 +98,11 @@ function createEvidence(
   outcome: Variable,
   isAdjusted: boolean,
 ): Evidence {
-  const listValues = (variable: Variable, side: 'factor' | 'outcome') =>
-    dayPairs.map(pair => pair[side][isAdjusted && !variable.isBinary ? 'adjustedValue' : 'value']);
+  function listValues({ days, values, isBinary }: Variable, side: 'factor' | 'outcome'): number[] {
+    const series = isAdjusted && !isBinary ? listAdjustedValues(days, values) : values;
+    return dayPairs.map(pair => series[pair[side].index] ?? 0);
+  }
+
   const factorValues = listValues(factor, 'factor');
   const outcomeValues = listValues(outcome, 'outcome');
   if (factor.isBinary) {

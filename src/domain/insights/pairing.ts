@@ -1,4 +1,4 @@
-import { mean, rank, sum } from 'jstat';
+import { rank, sum } from 'jstat';
 import type { DayNumber } from '../../types';
 import { removeTrendAndWeekdays } from './adjustment';
 import type { Variable } from './variables';
@@ -7,9 +7,9 @@ export const MIN_PAIRED_DAYS = 21;
 export const MIN_GROUP_DAYS = 5;
 
 interface Observation {
+  /** The index in the variable's `days` and `values`. */
+  index: number;
   value: number;
-  /** `value` without its trend and weekday mean, around the mean of the series. */
-  adjustedValue: number;
   /** The rank of `value` without its trend and weekday mean. Tests use this. */
   score: number;
 }
@@ -25,16 +25,10 @@ export interface DayPair {
 
 export function createObservations({ days, values }: Variable): Observations {
   const scores = removeTrendAndWeekdays(days, rank(values));
-  const residuals = removeTrendAndWeekdays(days, values);
-  const seriesMean = mean(values);
   return new Map(
     days.map((day, index) => [
       day,
-      {
-        value: values[index] ?? 0,
-        adjustedValue: seriesMean + (residuals[index] ?? 0),
-        score: scores[index] ?? 0,
-      },
+      { index, value: values[index] ?? 0, score: scores[index] ?? 0 },
     ]),
   );
 }

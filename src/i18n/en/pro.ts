@@ -29,7 +29,7 @@ export const pro = {
   benefits: {
     parameters: { title: 'Unlimited parameters', message: 'As many as your life needs' },
     goals: { title: 'Goals and streaks', message: 'Daily, weekly and monthly targets' },
-    charts: { title: 'More charts', message: 'Bars, time of day, Overview and heat maps' },
+    charts: { title: 'More charts', message: 'Bars, time of day and overviews' },
     widgets: { title: 'Home-screen widgets', message: 'Your figures at a glance on your phone' },
   },
   seePro: 'See Daynotch Pro',
