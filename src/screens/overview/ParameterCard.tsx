@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
     minHeight: MIN_TOUCH_SIZE,
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.sm,
   },
   titles: {
     flex: 1,
