@@ -55,7 +55,15 @@ test('the keypad alone logs a negative value, and a double tap on Save stores it
   await pressKeys(page, 'Backspace', '5');
   await getSaveButton(page).dblclick();
   await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('tab', { name: 'Dashboard', selected: true })).toBeVisible();
   expect(await listStoredEntries(page)).toMatchObject([{ value: -5 }]);
+});
+
+test('the keypad continues after pasted text', async ({ page, openApp }) => {
+  await openApp({ path: '/parameters/weight/entry', parameters: [{ name: 'Weight' }] });
+  await page.keyboard.insertText('72');
+  await pressKeys(page, 'Decimal point', '5');
+  await expect(getValueField(page)).toHaveValue('72.5');
 });
 
 test('a failed save says so and keeps the input', async ({ page, openApp }) => {

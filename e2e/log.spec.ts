@@ -89,10 +89,7 @@ test('group and tag chips combine and survive a reload', async ({ page, openApp 
   );
 });
 
-test('200 parameters render a screenful at a time and can be searched', async ({
-  page,
-  openApp,
-}) => {
+test('200 parameters are virtualized and can be searched', async ({ page, openApp }) => {
   const parameters = Array.from({ length: 200 }, (_, index) => ({
     name: `Habit ${index}`,
     type: 'rating',

@@ -20,6 +20,11 @@ function joinAtCaret(prefix: string, suffix: string): ValueDraft {
   return { text: prefix + suffix, selection: { start: prefix.length, end: prefix.length } };
 }
 
+/** A caret at the end stays there, because a paste may arrive without a selection event. */
+export function replaceDraftText(draft: ValueDraft, text: string): ValueDraft {
+  return draft.selection.end >= draft.text.length ? joinAtCaret(text, '') : { ...draft, text };
+}
+
 /** Returns `draft` itself when `key` does not apply. */
 export function applyKeypadKey(draft: ValueDraft, key: KeypadKey): ValueDraft {
   const { text, selection } = draft;

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { loadNotifeeAdapter } from '../../test-utils/notifeeNativeModule';
 import { createTestClock } from '../../test-utils/testClock';
 import { createMemoryFlags } from '../../test-utils/testContext';
@@ -171,4 +172,11 @@ describe('on Android', () => {
     adapter.nativeModule.isChannelBlocked.mockResolvedValue(true);
     expect(await adapter.scheduler.permissionState()).toBe('denied');
   });
+});
+
+// notifee finds this getter by reflection, and loses every Android event without it.
+test('the installed React Native still has the bridgelessEnabled getter', () => {
+  const path =
+    'node_modules/react-native/ReactAndroid/src/main/java/com/facebook/react/defaults/DefaultNewArchitectureEntryPoint.kt';
+  expect(readFileSync(path, 'utf8')).toContain('public val bridgelessEnabled');
 });

@@ -1,11 +1,11 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { range } from 'd3-array';
 import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { DayLog } from '../../actions/dayLog';
 import { SheetPortal } from '../../components/sheets/SheetPortal';
 import { useCatalog, useParameter } from '../../context/catalog';
 import { useLayout } from '../../context/layout';
-import { groupIntoSections } from '../../domain/logFilter';
+import { groupIntoSections, type LogSection } from '../../domain/logFilter';
 import { SPACE } from '../../theme';
 import type { DayNumber, Group, Parameter } from '../../types';
 import { useQuickLog } from '../shared/useQuickLog';
@@ -16,32 +16,24 @@ import { LogSectionHeader } from './LogSectionHeader';
 const MIN_COLUMN_WIDTH = 410;
 const MAX_COLUMN_COUNT = 3;
 const MIN_INLINE_CONTROL_WIDTH = 350;
+const RENDERED_VIEWPORT_COUNT = 5;
 /** Lets the last row scroll clear of the toast. */
 const BOTTOM_PADDING = 80;
 
+/** One line of the list: a section header, or as many parameters as there are columns. */
 type LogItem =
   | { kind: 'header'; key: string; group: Group | null }
-  | { kind: 'row'; key: string; parameter: Parameter };
+  | { kind: 'parameters'; key: string; parameters: Parameter[] };
 
-function listLogItems(parameters: readonly Parameter[], groups: readonly Group[]): LogItem[] {
-  const sections = groupIntoSections(parameters, groups);
+function listLogItems(sections: readonly LogSection[], columnCount: number): LogItem[] {
   const hasHeaders = sections.some(({ group }) => group !== null);
   return sections.flatMap(({ group, parameters: members }): LogItem[] => {
-    const rows = members.map(parameter => ({ kind: 'row' as const, key: parameter.id, parameter }));
-    return hasHeaders ? [{ kind: 'header', key: `group:${group?.id}`, group }, ...rows] : rows;
+    const lines = range(0, members.length, columnCount).map((startIndex): LogItem => {
+      const parameters = members.slice(startIndex, startIndex + columnCount);
+      return { kind: 'parameters', key: `parameter:${parameters[0]?.id}`, parameters };
+    });
+    return hasHeaders ? [{ kind: 'header', key: `group:${group?.id}`, group }, ...lines] : lines;
   });
-}
-
-const getItemKey = (item: LogItem) => item.key;
-const getItemType = (item: LogItem) => (item.kind === 'row' ? item.parameter.type : item.kind);
-
-function setItemSpan(
-  layout: { span?: number },
-  item: LogItem,
-  _index: number,
-  columnCount: number,
-) {
-  layout.span = item.kind === 'header' ? columnCount : 1;
 }
 
 interface LogListProps {
@@ -57,44 +49,52 @@ export function LogList({ parameters, day, dayLog }: LogListProps) {
   const logValue = useQuickLog();
   const [listedParameterId, setListedParameterId] = useState<string>();
   const listedParameter = useParameter(listedParameterId);
-  const items = useMemo(() => listLogItems(parameters, groups), [groups, parameters]);
   const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH)));
+  const items = useMemo(
+    () => listLogItems(groupIntoSections(parameters, groups), columnCount),
+    [columnCount, groups, parameters],
+  );
 
-  function renderItem({ item }: ListRenderItemInfo<LogItem>) {
-    if (item.kind === 'header') {
-      return (
-        <View style={styles.headerCell}>
-          <LogSectionHeader group={item.group} day={day} />
-        </View>
-      );
-    }
+  function renderRow(parameter: Parameter | undefined) {
     // A new parameter reaches the catalog one query before it reaches the day log.
-    const log = dayLog[item.parameter.id];
-    return log ? (
-      <View style={styles.rowCell}>
+    const log = parameter && dayLog[parameter.id];
+    return (
+      parameter &&
+      log && (
         <LogRow
-          parameter={item.parameter}
+          parameter={parameter}
           log={log}
           day={day}
           isNarrow={width / columnCount / fontScale < MIN_INLINE_CONTROL_WIDTH}
           onLog={logValue}
           onShowEntries={setListedParameterId}
         />
+      )
+    );
+  }
+
+  function renderItem({ item }: { item: LogItem }) {
+    return item.kind === 'header' ? (
+      <View style={styles.header}>
+        <LogSectionHeader group={item.group} day={day} />
       </View>
-    ) : null;
+    ) : (
+      <View style={styles.line}>
+        {range(columnCount).map(columnIndex => (
+          <View key={columnIndex} style={styles.cell}>
+            {renderRow(item.parameters[columnIndex])}
+          </View>
+        ))}
+      </View>
+    );
   }
 
   return (
     <>
-      <FlashList
-        key={columnCount}
+      <FlatList
         data={items}
-        numColumns={columnCount}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        overrideItemLayout={setItemSpan}
         renderItem={renderItem}
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={RENDERED_VIEWPORT_COUNT}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
@@ -113,7 +113,8 @@ export function LogList({ parameters, day, dayLog }: LogListProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.md, paddingBottom: BOTTOM_PADDING },
-  headerCell: { justifyContent: 'center', minHeight: 36, paddingHorizontal: SPACE.xs },
-  rowCell: { flexGrow: 1, paddingHorizontal: SPACE.xs, paddingBottom: SPACE.sm },
+  content: { paddingHorizontal: SPACE.lg, paddingBottom: BOTTOM_PADDING },
+  header: { justifyContent: 'center', minHeight: 36 },
+  line: { flexDirection: 'row', gap: SPACE.sm, paddingBottom: SPACE.sm },
+  cell: { flex: 1 },
 });

@@ -12,11 +12,10 @@ import { type FormattedValue, joinValue } from '../../i18n/valueFormat';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme';
 import type { Parameter } from '../../types';
 
-const BUTTON_GAP = 6;
 const MAX_SINGLE_ROW_SCALE_LENGTH = 6;
 const MIN_TWO_ROW_SCALE_WIDTH = 360;
 
-export function formatQuickValue(
+function formatQuickValue(
   formatter: Formatter,
   parameter: Parameter,
   kind: QuickValues['kind'],
@@ -53,8 +52,6 @@ export function ValueButton({
       role={role}
       label={label}
       aria-checked={role === 'radio' ? Boolean(selectedColor) : undefined}
-      // Completes the touch area where a 320-point phone narrows the buttons of a long scale.
-      hitSlop={BUTTON_GAP / 2}
       onPress={onPress}
       style={[styles.button, style, selectedColor ? { backgroundColor: selectedColor } : null]}
     >
@@ -98,11 +95,7 @@ export function QuickValueButtons({
   const scaleRowCount = useLayout().width < MIN_TWO_ROW_SCALE_WIDTH ? 3 : 2;
   const wrapStyle: ViewStyle | null =
     kind === 'scale' && values.length > MAX_SINGLE_ROW_SCALE_LENGTH
-      ? {
-          flexBasis: `${88 / Math.ceil(values.length / scaleRowCount)}%`,
-          minWidth: 0,
-          paddingHorizontal: 0,
-        }
+      ? { flexBasis: `${88 / Math.ceil(values.length / scaleRowCount)}%` }
       : null;
   return (
     <View
@@ -131,7 +124,7 @@ export function QuickValueButtons({
 }
 
 const useStyles = createThemedStyles(palette => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: BUTTON_GAP },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   button: {
     flexGrow: 1,
     justifyContent: 'center',

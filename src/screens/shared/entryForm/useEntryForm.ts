@@ -7,6 +7,7 @@ import {
   applyKeypadKey,
   createValueDraft,
   type KeypadKey,
+  replaceDraftText,
   type ValueDraft,
 } from '../../../domain/keypad';
 import { tryParseIsoDate } from '../../../domain/time';
@@ -75,7 +76,7 @@ export function useEntryForm({ parameters, date = '', storedEntry }: EntryFormOp
     isValueChanged,
     changeText(parameter: Parameter, text: string): void {
       submission.clearError();
-      updateDraft(parameter, draft => ({ ...draft, text }));
+      updateDraft(parameter, draft => replaceDraftText(draft, text));
     },
     changeSelection(parameter: Parameter, selection: ValueDraft['selection']): void {
       updateDraft(parameter, draft => ({ ...draft, selection }));
