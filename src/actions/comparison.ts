@@ -7,6 +7,7 @@ import {
   getConfiguredRange,
   isChartable,
   listChartParameters,
+  type RangeChoice,
   resolveBucket,
   setChartParameters,
   WHOLE_HISTORY,
@@ -25,16 +26,25 @@ export interface Comparison {
   datasets: ChartData[];
 }
 
+export async function loadChosenRange(
+  db: SqlExecutor,
+  choice: RangeChoice & { parameterIds: string[] },
+  today: DayNumber,
+): Promise<DayRange> {
+  return (
+    getConfiguredRange(choice, today) ??
+    (await getLoggedRange(db, choice.parameterIds)) ??
+    getTrailingRange(today, 1)
+  );
+}
+
 export async function loadComparison(
   db: SqlExecutor,
   config: ChartConfig,
   parameters: readonly Parameter[],
   today: DayNumber,
 ): Promise<Comparison> {
-  const range =
-    getConfiguredRange(config, today) ??
-    (await getLoggedRange(db, config.parameterIds)) ??
-    getTrailingRange(today, 1);
+  const range = await loadChosenRange(db, config, today);
   const datasets = await Promise.all(
     listChartParameters(config, parameters).map(parameter =>
       loadChartData(db, parameter, config.chartType, range),

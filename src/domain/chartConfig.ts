@@ -81,14 +81,16 @@ export function listChartParameters(
   return chartParameters;
 }
 
-export function getCustomRange({ startDate, endDate }: ChartConfig): DayRange | null {
+export type RangeChoice = Pick<ChartConfig, 'rangeDays' | 'startDate' | 'endDate'>;
+
+export function getCustomRange({ startDate, endDate }: RangeChoice): DayRange | null {
   return startDate && endDate
     ? { startDay: parseIsoDate(startDate), endDay: parseIsoDate(endDate) }
     : null;
 }
 
 /** Returns `null` for the whole history, whose bounds only the database knows. */
-export function getConfiguredRange(config: ChartConfig, today: DayNumber): DayRange | null {
+export function getConfiguredRange(config: RangeChoice, today: DayNumber): DayRange | null {
   const trailingRange =
     config.rangeDays === WHOLE_HISTORY ? null : getTrailingRange(today, config.rangeDays);
   return getCustomRange(config) ?? trailingRange;

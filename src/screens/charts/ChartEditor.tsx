@@ -17,9 +17,9 @@ import {
   setChartParameters,
 } from '../../domain/chartConfig';
 import { ParameterPickerSheet } from '../shared/ParameterPickerSheet';
+import { RangeControl } from '../shared/RangeControl';
 import { useOpenNewParameter } from '../shared/useOpenNewParameter';
 import { ComparisonCard } from './ComparisonCard';
-import { RangeControl } from './RangeControl';
 import { RangeSummaries } from './RangeSummaries';
 import { useComparison } from './useComparison';
 
@@ -32,7 +32,11 @@ function ConfiguredChart({ config, onChange }: ChartEditorProps) {
   const query = useComparison(config);
   return (
     <>
-      <RangeControl config={config} range={query.data?.range} onChange={onChange} />
+      <RangeControl
+        choice={config}
+        range={query.data?.range}
+        onChange={choice => onChange({ ...config, ...choice, bucket: null })}
+      />
       <QueryView query={query}>
         {comparison => (
           <>

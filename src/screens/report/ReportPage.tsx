@@ -1,12 +1,78 @@
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadingSkeleton } from '../../components/QueryView';
+import type { Catalog } from '../../actions/catalog';
+import { loadReport, type ReportSelection } from '../../actions/report';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
 import { StackScreen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useCatalog } from '../../context/catalog';
+import { useLiveQuery } from '../../context/useLiveQuery';
+import type { SqlExecutor } from '../../services/sql';
+import type { RouteProps } from '../routes';
+import { ReportActions } from './ReportActions';
+import { ReportOptions } from './ReportOptions';
+import { ReportPreview } from './ReportPreview';
 
-export function ReportPage() {
+const DEFAULT_PARAMETER_COUNT = 3;
+
+/** Free text is as private as notes, so a text parameter is selected only on request. */
+function createInitialSelection(
+  catalog: Catalog,
+  parameterId: string | undefined,
+): ReportSelection {
+  const requestedParameter = catalog.parameters.find(({ id }) => id === parameterId);
+  const parameters = requestedParameter
+    ? [requestedParameter]
+    : catalog.activeParameters
+        .filter(({ type }) => type !== 'text')
+        .slice(0, DEFAULT_PARAMETER_COUNT);
+  return {
+    parameterIds: parameters.map(({ id }) => id),
+    rangeDays: 30,
+    startDate: null,
+    endDate: null,
+    includesNotes: false,
+  };
+}
+
+export function ReportPage({ route }: RouteProps<'Report'>) {
   const { t } = useTranslation();
+  const catalog = useCatalog();
+  const [selection, setSelection] = useState(() =>
+    createInitialSelection(catalog, route.params?.parameterId),
+  );
+  const query = useLiveQuery(
+    useCallback(
+      (db: SqlExecutor) => loadReport(db, catalog, selection, 'preview'),
+      [catalog, selection],
+    ),
+  );
+
+  if (catalog.parameters.length === 0) {
+    return (
+      <StackScreen title={t('screens.Report')}>
+        <EmptyState
+          icon="document"
+          title={t('report.noParameters.title')}
+          message={t('report.noParameters.message')}
+        />
+      </StackScreen>
+    );
+  }
+  const footer = query.data?.entryCount ? (
+    <ReportActions selection={selection} range={query.data.range} />
+  ) : null;
   return (
-    <StackScreen title={t('screens.Report')}>
-      <LoadingSkeleton />
+    <StackScreen title={t('screens.Report')} footer={footer}>
+      <ReportOptions
+        selection={selection}
+        range={query.data?.range}
+        onChange={changes => setSelection({ ...selection, ...changes })}
+      />
+      <Section title={t('report.preview')}>
+        <QueryView query={query}>{report => <ReportPreview report={report} />}</QueryView>
+      </Section>
     </StackScreen>
   );
 }

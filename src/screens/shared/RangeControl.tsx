@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { DateRangeSheet } from '../../components/sheets/DateRangeSheet';
 import { SheetPortal } from '../../components/sheets/SheetPortal';
-import { type ChartConfig, getCustomRange, WHOLE_HISTORY } from '../../domain/chartConfig';
+import { getCustomRange, type RangeChoice, WHOLE_HISTORY } from '../../domain/chartConfig';
 import { formatIsoDate } from '../../domain/time';
 import type { DayRange } from '../../types';
 
@@ -17,14 +17,13 @@ const RANGE_OPTIONS = [
 ] as const;
 
 interface RangeControlProps {
-  config: ChartConfig;
-  /** The days that the chart shows, once it has loaded. */
+  choice: RangeChoice;
+  /** The days that `choice` covers, once they are known. */
   range: DayRange | undefined;
-  onChange(config: ChartConfig): void;
+  onChange(choice: RangeChoice): void;
 }
 
-/** A new range also resets the bucket to the default for its length. */
-export function RangeControl({ config, range, onChange }: RangeControlProps) {
+export function RangeControl({ choice, range, onChange }: RangeControlProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -32,16 +31,15 @@ export function RangeControl({ config, range, onChange }: RangeControlProps) {
     if (value === 'custom') {
       setIsSheetOpen(true);
     } else {
-      onChange({ ...config, rangeDays: value, startDate: null, endDate: null, bucket: null });
+      onChange({ rangeDays: value, startDate: null, endDate: null });
     }
   }
 
   function applyCustomRange({ startDay, endDay }: DayRange): void {
     onChange({
-      ...config,
+      rangeDays: choice.rangeDays,
       startDate: formatIsoDate(startDay),
       endDate: formatIsoDate(endDay),
-      bucket: null,
     });
   }
 
@@ -54,7 +52,7 @@ export function RangeControl({ config, range, onChange }: RangeControlProps) {
           label: t(`compare.ranges.${name}.short`),
           accessibilityLabel: t(`compare.ranges.${name}.long`),
         }))}
-        value={getCustomRange(config) ? 'custom' : config.rangeDays}
+        value={getCustomRange(choice) ? 'custom' : choice.rangeDays}
         onChange={selectOption}
       />
       {isSheetOpen && range && (
