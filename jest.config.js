@@ -2,6 +2,7 @@ const esModulePackages = [
   'react-native',
   '@react-native',
   '@react-navigation',
+  '@exodus/bytes',
   '@shopify/flash-list',
   'd3-',
   'internmap',

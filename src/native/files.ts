@@ -5,7 +5,6 @@ import {
   mkdir,
   read,
   readDir,
-  readFile,
   stat,
   TemporaryDirectoryPath,
   unlink,
@@ -118,7 +117,6 @@ async function createPickedFile({ uri, name, size }: DocumentPickerResponse): Pr
     name: name ?? '',
     byteLength,
     fitsInString: byteLength <= MAX_STRING_BYTE_LENGTH,
-    readText: async () => readFile(await getCopyPath()),
     async readTextChunks(onChunk) {
       const path = await getCopyPath();
       const { size: copySize } = await stat(path);

@@ -15,8 +15,6 @@ export interface PickedFile {
   byteLength: number;
   /** False when the platform cannot hold the content in one string. */
   fitsInString: boolean;
-  /** Decodes the whole file as UTF-8. Invalid bytes become U+FFFD; a BOM may remain. */
-  readText(): Promise<string>;
   /**
    * Decodes the file as UTF-8 without its BOM, and passes each chunk with the number of bytes read
    * so far. Rejects with whatever `onChunk` throws, and with a `TypeError` for invalid bytes; for an

@@ -9,7 +9,6 @@ export function createPickedFile(name, content, overrides = {}) {
     name,
     byteLength: bytes.length,
     fitsInString: true,
-    readText: async () => bytes.toString(),
     async readTextChunks(onChunk) {
       const decoder = new TextDecoder('utf-8', { fatal: true });
       for (let start = 0; start < bytes.length; start += CHUNK_BYTE_LENGTH) {

@@ -62,10 +62,14 @@ function createBufferingParser() {
 }
 
 function assertStartsWithObject(text: string): void {
-  if (!text.startsWith('{')) {
-    const isDelimited = TWO_DELIMITED_LINES.test(text.slice(0, SAMPLE_LENGTH));
-    throw new FileError({ code: isDelimited ? 'spreadsheet' : 'notBackup' });
+  if (text.startsWith('{')) {
+    return;
   }
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  if (sample.includes('"schemaVersion"')) {
+    throw new FileError({ code: 'malformed' });
+  }
+  throw new FileError({ code: TWO_DELIMITED_LINES.test(sample) ? 'spreadsheet' : 'notBackup' });
 }
 
 async function parseJsonObject(file: PickedFile, monitor: TransferMonitor): Promise<unknown> {

@@ -25,9 +25,8 @@ export interface Backup {
   rawEntries: readonly unknown[];
 }
 
-const EnvelopeSchema = v.looseObject({
-  schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
-});
+const EnvelopeSchema = v.looseObject({ schemaVersion: v.unknown() });
+const VersionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 const PARSE_CONFIG = { abortEarly: true, message: 'invalidField' };
 const REFERENCED_TABLES = {
   groupId: 'groups',
@@ -100,6 +99,9 @@ function assertGoalsAreNumeric({ goals, parameters }: BackupRecords): void {
 export function parseBackup(content: unknown): Backup {
   if (!v.is(EnvelopeSchema, content)) {
     throw new FileError({ code: 'notBackup' });
+  }
+  if (!v.is(VersionSchema, content.schemaVersion)) {
+    throw new FileError({ code: 'missingSection', section: 'schemaVersion' });
   }
   if (content.schemaVersion > BACKUP_SCHEMA_VERSION) {
     throw new FileError({ code: 'newerVersion' });
@@ -175,6 +177,10 @@ export function createEntryParser(backup: Backup, parameterAliases: ReadonlyMap<
     const target =
       targets.get(entry.parameterId) ??
       rejectRecord('entries', index, 'danglingReference', 'parameterId');
+    const valueField = TYPE_CAPABILITIES[target.type].isNumeric ? 'numValue' : 'textValue';
+    if (entry.numValue === null && entry.textValue === null) {
+      rejectRecord('entries', index, 'missingField', valueField);
+    }
     if (!isValueOfType(entry, target.type)) {
       rejectRecord('entries', index, 'wrongValueType');
     }

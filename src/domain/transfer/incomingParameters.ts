@@ -6,8 +6,12 @@ import type { ImportResult } from './importResult';
 type Admission = Pick<ImportResult, 'archivedNames' | 'renames'> & { parameters: Parameter[] };
 
 /** The first of "Weight (2)", "Weight (3)" … whose key is not in `takenKeys`. */
-export function addNameSuffix(name: string, takenKeys: ReadonlySet<string>): string {
-  for (let number = 2; ; number++) {
+export function addNameSuffix(
+  name: string,
+  takenKeys: ReadonlySet<string>,
+  firstNumber = 2,
+): string {
+  for (let number = firstNumber; ; number++) {
     const suffix = ` (${number})`;
     const stem = truncateText(name, TEXT_LIMITS.parameterName - suffix.length).trimEnd();
     if (!takenKeys.has(getNameKey(stem + suffix))) {
@@ -40,11 +44,14 @@ export function admitParameters(
     ...incomingParameters.map(({ name }) => getNameKey(name)),
   ]);
 
+  const occurrenceCounts = new Map<string, number>();
   const admission: Admission = { parameters: [], archivedNames: [], renames: [] };
   for (const parameter of incomingParameters) {
     let { name, archived } = parameter;
     if (usedKeys.has(getNameKey(name))) {
-      name = addNameSuffix(name, reservedKeys);
+      const occurrenceCount = (occurrenceCounts.get(name) ?? 1) + 1;
+      occurrenceCounts.set(name, occurrenceCount);
+      name = addNameSuffix(name, reservedKeys, occurrenceCount);
       admission.renames.push({ oldName: parameter.name, newName: name });
     }
     usedKeys.add(getNameKey(name));
