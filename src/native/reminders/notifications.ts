@@ -7,6 +7,7 @@ import notifee, {
   RepeatFrequency,
   TriggerType,
 } from '@notifee/react-native';
+import escapeHtml from 'escape-html';
 import { Platform } from 'react-native';
 import { getNextFireMs, type ReminderTrigger } from '../../domain/reminderPlan';
 import { i18n } from '../../i18n';
@@ -43,7 +44,7 @@ function listAnswerActions(): { id: string; title: string }[] {
 
 /** On Android, notifee parses a title as HTML. */
 function formatTitle(title: string): string {
-  return Platform.OS === 'android' ? title.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : title;
+  return Platform.OS === 'android' ? escapeHtml(title) : title;
 }
 
 export function buildNotification(payload: NotificationPayload): Notification {

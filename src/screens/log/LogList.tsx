@@ -18,7 +18,7 @@ const MAX_COLUMN_COUNT = 3;
 const MIN_INLINE_CONTROL_WIDTH = 350;
 const RENDERED_VIEWPORT_COUNT = 5;
 /** Lets the last row scroll clear of the toast. */
-const BOTTOM_PADDING = 80;
+const BOTTOM_PADDING = 128;
 
 /** One line of the list: a section header, or as many parameters as there are columns. */
 type LogItem =

@@ -14,6 +14,7 @@ import { useServices } from '../../context/services';
 import { type Parameter, WEEKDAYS } from '../../types';
 import { NotFoundPage } from '../notFound/NotFoundPage';
 import type { RootRoutes, RouteProps } from '../routes';
+import { useOpenNewParameter } from '../shared/useOpenNewParameter';
 import { ReminderBanners } from './ReminderBanners';
 import { ReminderCard } from './ReminderCard';
 import { ReminderEditorSheet } from './ReminderEditorSheet';
@@ -28,6 +29,7 @@ export function RemindersPage({ route }: RouteProps<'Reminders'>) {
   const navigation = useNavigation<NativeStackNavigationProp<RootRoutes, 'Reminders'>>();
   const { activeParameters } = useCatalog();
   const scheduler = useServices().reminders;
+  const openNewParameter = useOpenNewParameter();
   const query = useReminderOverview();
   const nowMs = useCurrentMinuteMs();
   const [chosenDraft, setChosenDraft] = useState<ReminderDraft | null>(null);
@@ -81,7 +83,7 @@ export function RemindersPage({ route }: RouteProps<'Reminders'>) {
               >
                 <Button
                   label={t(`reminders.${emptyState}.action`)}
-                  onPress={createReminder ?? (() => navigation.navigate('ParameterCreate'))}
+                  onPress={createReminder ?? openNewParameter}
                 />
               </EmptyState>
             )}
