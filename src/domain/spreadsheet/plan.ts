@@ -23,7 +23,7 @@ import { type ColumnValues, readColumnValues, type ValueContext } from './values
 import { collectNotes } from './values/notes';
 import { getValueKind } from './values/valueKind';
 
-export interface PlanContext extends Omit<LayoutContext & RowTimeContext, 'questionnaire'> {
+interface PlanContext extends Omit<LayoutContext & RowTimeContext, 'questionnaire'> {
   /** The stored parameters, archived ones included. */
   parameters: readonly Parameter[];
 }

@@ -38,6 +38,10 @@ test.each([
   ['2024-07-25T19:05:30.25-04:00', '2024-07-25T19:05:30.250-04:00'],
   ['Thu Jul 25 2024 19:05:00 GMT+0530 (India Standard Time)', '2024-07-25T19:05:00+05:30'],
   ['2024-07-25T23:05:00Z', '2024-07-26T01:05:00+02:00'],
+  ['2024. 7. 25. 오후 7:05', '2024-07-25T19:05:00+02:00'],
+  ['2024/7/25 上午12:05', '2024-07-25T00:05:00+02:00'],
+  ['7:05 PM, 25/07/2024', '2024-07-25T19:05:00+02:00'],
+  ['Thu Jul 25 19:05:00 CEST 2024', '2024-07-25T19:05:00+02:00'],
   ['202407251905', '2024-07-25T19:05:00+02:00'],
   ['1709643600', '2024-03-05T14:00:00+01:00'],
   ['1709643600250', '2024-03-05T14:00:00.250+01:00'],
@@ -104,6 +108,17 @@ test.each(['Mar 5-11', '27 Feb - 14 Mar', 'March 2024', '5/3'])(
     await expect(planDates([date])).rejects.toMatchObject({ reason: 'noDateColumn' });
   },
 );
+
+test('a header can say that its times are UTC', async () => {
+  const plan = await planText('Timestamp (UTC),Weight\n2024-03-05 23:30,70');
+  expect(listTimes(plan)).toEqual(['2024-03-06T00:30:00+01:00']);
+});
+
+test('a ten-digit id is not taken for a Unix time', async () => {
+  await expect(planText('Activity,Weight\n1555123456,70')).rejects.toMatchObject({
+    reason: 'noDateColumn',
+  });
+});
 
 test('a start date is preferred to an end date', async () => {
   const plan = await planText('End date,Start date,Weight\n2024-03-06,2024-03-05,70');

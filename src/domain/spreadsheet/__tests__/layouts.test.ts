@@ -11,6 +11,7 @@ test.each([
   ],
   ['an unknown date header', 'Exported,2024-03-09\nMikor,Weight\n2024-03-05,70.5\n2024-03-06,71'],
   ['a blank date header', ',Weight\n2024-03-05,70.5\n2024-03-06,71'],
+  ['untitled row numbers', ',Date,Weight\n0,2024-03-05,70.5\n1,2024-03-06,71'],
   ['a row of units', 'Date,Weight\n,kg\n2024-03-05,70.5\n2024-03-06,71'],
   ['a repeated header', 'Date,Weight\n2024-03-05,70.5\n\uFEFFDate,Weight\n2024-03-06,71'],
   ['a heading between rows', 'Date,Weight\n2024-03-05,70.5\nHoliday\n2024-03-06,71'],

@@ -100,6 +100,11 @@ test.each([
   expect((await planCells([cell], { header })).columns[0].parameter).toMatchObject(expected);
 });
 
+test('a word in most rows leaves the others numbers', async () => {
+  const plan = await planCells(['5', 'rest', 'rest', 'rest', '7.5']);
+  expect(getValues(plan)).toEqual({ Level: [5, 7.5] });
+});
+
 test('a header settles minutes and seconds', async () => {
   const plan = await planCells(['19:59'], { header: 'lap_mmss' });
   expect([getValues(plan), listOpenTopics(plan)]).toEqual([{ Lap: [1199] }, []]);

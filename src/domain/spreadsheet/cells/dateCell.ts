@@ -5,6 +5,7 @@ import type { DayNumber } from '../../../types';
 import { memoize } from '../../memoize';
 import { MS_PER_DAY } from '../../time';
 import { findMonth, listWords } from './monthNames';
+import { moveMeridiemLast } from './timeCell';
 import { convertFullWidth, foldText } from './words';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
@@ -38,7 +39,7 @@ const MAX_WORD_COUNT = 6;
 
 /** Splits a cell into its date and its time of day, either of which may be empty. */
 export function splitDateTime(text: string): { dateText: string; timeText: string } {
-  const expandedText = convertFullWidth(text)
+  const expandedText = moveMeridiemLast(convertFullWidth(text))
     .replace(DIRECTION_MARKS, '')
     .replace(
       COMPACT_DATE_TIME,
@@ -50,10 +51,13 @@ export function splitDateTime(text: string): { dateText: string; timeText: strin
     return { dateText: expandedText, timeText: '' };
   }
   const timeIndex = match.index + match[0].length;
-  return {
-    dateText: expandedText.slice(0, Math.max(0, timeIndex - 1)).trimEnd(),
-    timeText: expandedText.slice(timeIndex),
-  };
+  const dateText = expandedText.slice(0, Math.max(0, timeIndex - 1)).trimEnd();
+  const timeText = expandedText.slice(timeIndex);
+  // The date or its year follows the time in "07:05 13/3/2024" and "Tue Mar 5 07:05:00 2024".
+  const dateEnd = /,?\s(\d.*)$/.exec(timeText);
+  return dateEnd
+    ? { dateText: `${dateText} ${dateEnd[1]}`.trim(), timeText: timeText.slice(0, dateEnd.index) }
+    : { dateText, timeText };
 }
 
 function parseNamedMonthDate(text: string): DateFields | null {

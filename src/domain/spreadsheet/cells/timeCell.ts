@@ -8,15 +8,26 @@ export interface TimeOfDay {
 
 const CLOCK = /^(\d{1,2})(?:(?:[:.]|\s?h\s?)([0-5]\d)(?:[:.]([0-5]\d)(?:[.,](\d+))?)?)?\s*(.*)$/i;
 const MERIDIEM = /^([ap])\.?\s?m\b\.?\s*(.*)$/i;
+const LEADING_MERIDIEM =
+  /(^|\s)(?:(am|오전|上午|午前|öö|de\.)|pm|오후|下午|晚上|午後|ös|du\.)\s?(\d{1,2}:[\d:]+)$/i;
 // A zone name may follow the offset: "+01:00[Europe/Berlin]", "GMT+0100 (CET)".
 const OFFSET = /^(?:gmt|utc)?\s*([+-])(0?\d|1[0-4])(?::?([0-5]\d))?(?:\s*[[(].*)?$/i;
 const UTC_SUFFIX = /^(?:z|utc)$/i;
 // Abbreviations such as CST name several offsets, so the time is taken as written.
 const LOCAL_SUFFIX = /^(?:|h|hrs?|uhr|uur|[a-z]{2,3}t|mes?z)$/i;
 
+/** Rewrites "오후 7:05" as "7:05 pm". Korean, Chinese, Japanese and others put the meridiem first. */
+export function moveMeridiemLast(text: string): string {
+  return text.replace(
+    LEADING_MERIDIEM,
+    (_, space, morningWord, clock) => `${space}${clock} ${morningWord ? 'am' : 'pm'}`,
+  );
+}
+
 /** Parses `7:05`, `19:05:30.250`, `7.05`, `7h05` or `7 pm`, each with an optional UTC offset. */
 export function parseTimeOfDay(text: string): TimeOfDay | null {
-  const [, hourText, minutes, seconds = '0', fraction = '', suffix = ''] = CLOCK.exec(text) ?? [];
+  const [, hourText, minutes, seconds = '0', fraction = '', suffix = ''] =
+    CLOCK.exec(moveMeridiemLast(text)) ?? [];
   const [, meridiem, zoneText = suffix] = MERIDIEM.exec(suffix) ?? [];
   if (hourText === undefined || (minutes === undefined && meridiem === undefined)) {
     return null;
@@ -52,5 +63,5 @@ export function parseTimeOfDay(text: string): TimeOfDay | null {
 }
 
 export function hasMeridiem(text: string): boolean {
-  return /\d\s*[ap]\.?\s?m\b/i.test(text);
+  return /\d\s*[ap]\.?\s?m\b/i.test(moveMeridiemLast(text));
 }

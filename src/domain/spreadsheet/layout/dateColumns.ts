@@ -12,18 +12,21 @@ export interface ColumnGroup {
 }
 
 const MIN_MATCHING_SHARE = 0.5;
-// Without a telling header, only the years 2001 to 2033 are taken for Unix time.
+// Without a header, only the years 2001 to 2033 are taken for Unix time.
 const RECENT_UNIX_TIME = /^1\d{9}(?:\d{3})?$/;
+const TIMESTAMP_HEADER =
+  /^(?:ts?|dt|start|created)$|^(?:created|logged|measured|recorded)[\s_]?at$/i;
 
 export function createColumnGroup(index: number): ColumnGroup {
   return { indexes: [index], getText: createCellGetter(index) };
 }
 
 function isDateColumn(header: string, sample: string[]): boolean {
-  const hasDateHeader = hasHeaderWord('date', header) || hasHeaderWord('time', header);
+  const hasDateHeader =
+    hasHeaderWord('date', header) || hasHeaderWord('time', header) || TIMESTAMP_HEADER.test(header);
   const isDate = (cell: string) =>
     isDateText(cell) ||
-    (hasDateHeader ? parseUnixTime(cell) !== null : RECENT_UNIX_TIME.test(cell)) ||
+    (hasDateHeader ? parseUnixTime(cell) !== null : header === '' && RECENT_UNIX_TIME.test(cell)) ||
     (isHeaderOf('date', header) && parseSerialDate(cell) !== null);
   // Some sheets put a date on a row of its own, and only times on the rows below it.
   const cells = sample.filter(cell => splitDateTime(cell).dateText !== '');
@@ -82,15 +85,18 @@ export function chooseDateColumn(
   if (bestIndex === undefined) {
     return findSplitDate(section);
   }
-  return createColumnGroup(
-    questionnaire.resolveQuestion({
-      id: `dateColumn:${section.headers.join()}`,
-      topic: 'dateColumn',
-      options: dateIndexes.map(index => ({
-        value: index,
-        columnTitle: section.headers[index] || getUntitledName(index + 1),
-      })),
-      inferredAnswer: bestIndex,
-    }),
-  );
+  const dateIndex = questionnaire.resolveQuestion({
+    id: `dateColumn:${section.headers.join()}`,
+    topic: 'dateColumn',
+    options: dateIndexes.map(index => ({
+      value: index,
+      columnTitle: section.headers[index] || getUntitledName(index + 1),
+    })),
+    inferredAnswer: bestIndex,
+  });
+  const { indexes, getText } = createColumnGroup(dateIndex);
+  const isUtc = /(?:\b|_)utc\W?$/i.test(section.headers[dateIndex] ?? '');
+  const getUtcText: CellGetter = cells =>
+    getText(cells).replace(/[\sT]\d\d?:[\d:.]+(?:\s?[AP]M)?$/, '$& UTC');
+  return { indexes, getText: isUtc ? getUtcText : getText };
 }

@@ -16,12 +16,19 @@ const BLOOD_PRESSURE = /^(\d{2,3})\s*\/\s*(\d{2,3})(?:\s*mmHg)?$/i;
 // The abbreviations on the display of a blood pressure monitor, in every language.
 const PRESSURE_PART_NAMES = ['SYS', 'DIA'];
 
-function getDefaultRole(header: string, isDateColumn: boolean): ColumnSpec['defaultRole'] {
+function getDefaultRole(
+  { headers, samples }: Section,
+  index: number,
+  isDateColumn: boolean,
+): ColumnSpec['defaultRole'] {
+  const header = headers[index] ?? '';
   if (isHeaderOf('note', header) || /\b(?:notes?|comments?|description)$/i.test(header)) {
     return 'note';
   }
   const isBookkeeping = isHeaderOf('bookkeeping', header) || /^(?:#|no\.)$|[\s_]id$/i.test(header);
-  return isDateColumn || isBookkeeping ? 'ignored' : 'value';
+  // Data frames are saved with their row numbers in an untitled first column.
+  const isRowNumber = index === 0 && header === '' && /^[01]$/.test(samples[0]?.[0] ?? '');
+  return isDateColumn || isBookkeeping || isRowNumber ? 'ignored' : 'value';
 }
 
 function isBloodPressure(cell: string): boolean {
@@ -103,7 +110,7 @@ export function createValueSources(
   );
   const columns = indexes.map(index =>
     describeColumn(titles, index, {
-      defaultRole: getDefaultRole(section.headers[index] ?? '', dateIndexes.includes(index)),
+      defaultRole: getDefaultRole(section, index, dateIndexes.includes(index)),
     }),
   );
   const unitColumn = columns.find(column => isHeaderOf('unit', column.title));

@@ -2,7 +2,7 @@ import type { Checkpoint } from '../checkpoint';
 import type { Questionnaire } from '../questions';
 import type { Adjustment, ProblemCause } from '../types';
 
-export type CellReading =
+type CellReading =
   | { value: number | string; adjustment?: Adjustment['type'] | false; decimals?: number }
   | { cause: ProblemCause };
 

@@ -76,7 +76,11 @@ export function inferValueKind(column: SheetColumn): ValueKind {
     return 'boolean';
   }
   const minNumericShare = column.isVerbatim ? MIN_READABLE_SHARE : MIN_NUMERIC_SHARE;
-  if (getShare(sample, CELL_PREDICATES.duration) < minNumericShare) {
+  // Distinct texts count too, since one word such as "rest" may fill most rows of a number column.
+  const isNumeric = [sample, [...new Set(sample)]].some(
+    texts => getShare(texts, CELL_PREDICATES.duration) >= minNumericShare,
+  );
+  if (!isNumeric) {
     return isReadableAs('rating', column) ? 'rating' : inferTextKind(sampleEvenly(column.texts));
   }
   const durationShare = getShare(sample, text => !isNumber(text) && isDuration(text));
