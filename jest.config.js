@@ -3,7 +3,6 @@ const esModulePackages = [
   '@react-native',
   '@react-navigation',
   '@exodus/bytes',
-  '@shopify/flash-list',
   'd3-',
   'internmap',
   'uuid',

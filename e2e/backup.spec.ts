@@ -1,50 +1,14 @@
-import { readFileSync } from 'node:fs';
-import { buildBackupText, buildFileEntries } from '../src/test-utils/backupFiles';
+import { downloadFile, LARGE_BACKUP, pickBackup, startPausedImport } from './support/files';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 import { listStoredEntries, pressKeys } from './support/logging';
 
 const WATER = { name: 'Water', entries: [['2026-12-01T08:00', 250]] };
-const LARGE_BACKUP = buildBackupText({ entries: buildFileEntries(15_000) });
-
-async function downloadFile(page, buttonName) {
-  const downloadEvent = page.waitForEvent('download');
-  await page.getByRole('button', { name: buttonName }).click();
-  const download = await downloadEvent;
-  return { name: download.suggestedFilename(), text: readFileSync(await download.path(), 'utf8') };
-}
-
-async function pickBackup(page, text) {
-  const chooserEvent = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Import backup' }).click();
-  const chooser = await chooserEvent;
-  await chooser.setFiles({
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(text),
-  });
-}
 
 function runSql(page, sql) {
   return page.evaluate(async statement => {
     const { store } = await window.devTools.getContext();
     return store.read(db => db.execute(statement));
   }, sql);
-}
-
-/** Starts importing `LARGE_BACKUP` and withholds its last batch until `window.resumeImport()`. */
-async function startPausedImport(page) {
-  await page.evaluate(() => {
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function (request) {
-      if (String(request.params).includes('entry-14999')) {
-        window.resumeImport = () => postMessage.call(this, request);
-      } else {
-        postMessage.call(this, request);
-      }
-    };
-  });
-  await pickBackup(page, LARGE_BACKUP);
-  await page.waitForFunction(() => 'resumeImport' in window);
 }
 
 test('acceptance 7: create, log, chart and export all work offline', async ({

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { downloadFile } from './support/files';
 import { expect, test } from './support/fixtures';
 
 const parameters = [
@@ -20,15 +20,9 @@ test.beforeEach(async ({ page, openApp }) => {
   await expect(page.getByText('23 Dec 2026 – 21 Jan 2027 · 2 entries')).toBeVisible();
 });
 
-async function downloadText(page, buttonName) {
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: buttonName }).click();
-  return readFileSync(await (await download).path(), 'utf8');
-}
-
 test('the report of a group has one row per reading', async ({ page, context }) => {
   await page.getByRole('switch', { name: 'Include notes' }).click();
-  const html = await downloadText(page, 'Download');
+  const { text: html } = await downloadFile(page, 'Download');
   const reportPage = await context.newPage();
   await reportPage.setContent(html);
   await expect(reportPage.getByRole('cell')).toHaveText([
@@ -41,7 +35,7 @@ test('the report of a group has one row per reading', async ({ page, context }) 
 });
 
 test('the same selection exports as CSV, without notes by default', async ({ page }) => {
-  const lines = (await downloadText(page, 'Export CSV')).trim().split('\r\n');
+  const lines = (await downloadFile(page, 'Export CSV')).text.trim().split('\r\n');
   expect(lines.slice(1)).toEqual([
     'Systolic,2027-01-20T07:00:00+01:00,128,',
     'Diastolic,2027-01-20T07:00:00+01:00,82,',

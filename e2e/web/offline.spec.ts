@@ -62,3 +62,13 @@ test('an update keeps what is being typed and runs on the next load', async ({
   await page.goto('/');
   await expect(page.locator('body')).toHaveAttribute('data-version', 'next');
 });
+
+test('Chromium finds the app installable', async ({ page, context }) => {
+  const session = await context.newCDPSession(page);
+  const { installabilityErrors } = await session.send('Page.getInstallabilityErrors');
+  // Every test context is a private window, which cannot install anything.
+  expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+  const { errors, data } = await session.send('Page.getAppManifest');
+  expect(errors).toEqual([]);
+  expect(JSON.parse(data)).toMatchObject({ name: 'Daynotch', display: 'standalone' });
+});
