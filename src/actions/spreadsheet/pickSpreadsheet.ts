@@ -2,7 +2,7 @@ import {
   createBinaryFileError,
   MAX_SPREADSHEET_MEGABYTES,
 } from '../../domain/spreadsheet/fileError';
-import { parseTable, type TableRow } from '../../domain/spreadsheet/table';
+import { parseTable, type Table } from '../../domain/spreadsheet/table';
 import { FileError } from '../../domain/transfer/fileError';
 import type { PickedFile } from '../../services/files';
 import type { ActionContext } from '../actionContext';
@@ -12,7 +12,7 @@ import { createCheckpoint } from './checkpoint';
 
 export interface SpreadsheetFile {
   name: string;
-  rows: TableRow[];
+  table: Table;
 }
 
 /** Resolves to `null` when the user cancels the picker. */
@@ -29,7 +29,7 @@ export function pickSpreadsheet(
       createPhaseMonitor(monitor, 0.3, 1),
       context.services.clock,
     );
-    return { name: file.name, rows: await parseTable(file.name, text, checkpoint) };
+    return { name: file.name, table: await parseTable(file.name, text, checkpoint) };
   }
   return pickAndReadFile(context, readFile, MAX_SPREADSHEET_MEGABYTES);
 }

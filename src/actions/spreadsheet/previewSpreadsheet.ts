@@ -98,7 +98,7 @@ export async function previewSpreadsheet(
     getUntitledName: (columnNumber: number) =>
       i18n.t('spreadsheet.untitledColumn', { columnNumber }),
   };
-  const plan = await planImport(file.rows, choices, planContext, ratio =>
+  const plan = await planImport(file.table, choices, planContext, ratio =>
     checkpoint(ratio * PLANNING_SHARE),
   );
   return store.read(db =>

@@ -10,7 +10,7 @@ import type { LayoutContext } from './layout/layout';
 import { createQuestionnaire, listOpenQuestions } from './questions';
 import { readRowTimes, type RowTimeContext } from './rowTimes';
 import { readSheet } from './sheet';
-import type { TableRow } from './table';
+import type { Table } from './table';
 import { assignTargets, type ColumnAssignment } from './targets';
 import type {
   ColumnPlan,
@@ -104,15 +104,15 @@ function getDayRange(columns: readonly ColumnPlan[]): DayRange | null {
   return range.startDay <= range.endDay ? range : null;
 }
 
-/** Works out the entries that `tableRows` hold under `choices`, including any already stored. */
+/** Works out the entries that `table` holds under `choices`, including any already stored. */
 export async function planImport(
-  tableRows: readonly TableRow[],
+  table: Table,
   choices: ImportChoices,
   planContext: PlanContext,
   checkpoint: ProgressCheckpoint,
 ): Promise<ImportPlan> {
   const context = { ...planContext, questionnaire: createQuestionnaire(choices.answers) };
-  const sheet = await readSheet(tableRows, context, () => checkpoint(0));
+  const sheet = await readSheet(table, context, () => checkpoint(0));
   const rowTimes = await readRowTimes(sheet, context, () => checkpoint(0.25));
   const assignments = assignTargets(sheet.columns, choices.targets, context);
   const notes = await collectNotes(

@@ -6,7 +6,7 @@ import { detectLayouts } from './layout/generalLayout';
 import type { Layout, LayoutContext } from './layout/layout';
 import { type Section, splitIntoSections } from './layout/sections';
 import { choosePreset } from './presets';
-import type { TableRow } from './table';
+import type { Table, TableRow } from './table';
 import type { ColumnSpec, LineProblem, PresetId, SheetColumn, SheetRow } from './types';
 
 /** The cells of a file by meaning, still as text. */
@@ -95,12 +95,19 @@ function assertDatesRunDown(tableRows: readonly TableRow[]): void {
   }
 }
 
+/** An export that a spreadsheet program has saved with decimal commas may have 12.480 for 12480. */
+function isRegionalCopy({ delimiter }: Table, columns: readonly SheetColumn[]): boolean {
+  const hasDecimalComma = (column: SheetColumn) =>
+    column.hasPlainNumbers && column.texts.some(text => /^-?[\d.]+,\d+$/.test(text));
+  return delimiter !== ',' || columns.some(hasDecimalComma);
+}
+
 export async function readSheet(
-  tableRows: readonly TableRow[],
+  table: Table,
   context: LayoutContext,
   checkpoint: Checkpoint,
 ): Promise<Sheet> {
-  assertDatesRunDown(tableRows);
+  assertDatesRunDown(table.rows);
   const sheet: Sheet = {
     presetId: null,
     rows: [],
@@ -108,7 +115,7 @@ export async function readSheet(
     dateOrder: null,
     hasExactTimestamps: false,
   };
-  const sections = splitIntoSections(tableRows);
+  const sections = splitIntoSections(table.rows);
   let hasDateColumn = false;
   for (const section of sections) {
     const preset = choosePreset(section, context.questionnaire);
@@ -127,6 +134,9 @@ export async function readSheet(
   }
   if (sheet.columns.length === 0 && !sheet.rows.some(row => row.problem)) {
     throw new SpreadsheetFileError('noValues');
+  }
+  if (isRegionalCopy(table, sheet.columns)) {
+    sheet.columns = sheet.columns.map(column => ({ ...column, hasPlainNumbers: false }));
   }
   return sheet;
 }

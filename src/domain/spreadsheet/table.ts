@@ -12,6 +12,11 @@ export interface TableRow {
   hasQuoteError: boolean;
 }
 
+export interface Table {
+  delimiter: string;
+  rows: TableRow[];
+}
+
 interface CsvRecord extends Omit<TableRow, 'lineNumber'> {
   /** The record's source, with its line end. */
   text: string;
@@ -94,7 +99,7 @@ export async function parseTable(
   fileName: string,
   fileText: string,
   checkpoint: ProgressCheckpoint,
-): Promise<TableRow[]> {
+): Promise<Table> {
   assertDelimitedText(fileName, fileText);
   // Concatenated files have a BOM at each start.
   const normalizedText = fileText.replace(/\r\n?/g, '\n').replace(/^\uFEFF+/gm, '');
@@ -126,5 +131,5 @@ export async function parseTable(
   if (!rows.some(row => row.cells.length > 1)) {
     throw new SpreadsheetFileError(rows.length === 0 ? 'empty' : 'oneColumn');
   }
-  return rows;
+  return { delimiter, rows };
 }

@@ -8,7 +8,7 @@ const checkpoint = async () => {};
 
 /** Plans the import of `text` in Berlin. `answers` is keyed by question topic. */
 export async function planText(text, { answers = {}, parameters = [], zone } = {}) {
-  const rows = await parseTable('sheet.csv', text, checkpoint);
+  const table = await parseTable('sheet.csv', text, checkpoint);
   const context = {
     parameters,
     zone: zone ?? createTestClock('2027-01-21T14:30:00+01:00', 'Europe/Berlin'),
@@ -17,7 +17,7 @@ export async function planText(text, { answers = {}, parameters = [], zone } = {
   };
   const choices = { answers: {}, targets: {} };
   for (;;) {
-    const plan = await planImport(rows, choices, context, checkpoint);
+    const plan = await planImport(table, choices, context, checkpoint);
     const question = plan.questions.find(
       ({ id, topic }) => topic in answers && !(id in choices.answers),
     );

@@ -1,5 +1,12 @@
 import { findColumn, getValues, listNotes, listOpenTopics, listTimes, planText } from './planText';
 
+test.each([
+  'parameter;timestamp;value;note\nSteps;2024-03-05;12.480;',
+  'parameter,timestamp,value,note\nSteps,2024-03-05,12.480,\nWeight,2024-03-05,"72,5",',
+])('a point is a question in an export that was saved again in another region (%#)', async text => {
+  expect(listOpenTopics(await planText(text))).toEqual(['point']);
+});
+
 describe('Track & Graph', () => {
   test('reads Java numbers and signed durations', async () => {
     const plan = await planText(`FeatureName,Timestamp,Value,Label,Note
