@@ -34,6 +34,11 @@ assert.deepEqual(
   ['DaynotchWidgets.appex'],
   'The app target must embed the widget extension',
 );
+assert.match(
+  readProjectFile('Daynotch/Info.plist'),
+  /<key>UIApplicationSceneManifest<\/key>/,
+  'An app built with the iOS 27 SDK needs a scene manifest to launch',
+);
 
 for (const target of targets) {
   assert.deepEqual(
