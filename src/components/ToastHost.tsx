@@ -11,6 +11,7 @@ import { Button } from './controls/Button';
 import { Icon } from './icons/Icon';
 import { useIsSheetOpen } from './sheets/SheetHost';
 import { useAnnouncement } from './useAnnouncement';
+import { useKeyboardInset } from './useKeyboardInset';
 
 const TIMEOUT_MS = 5000;
 const ERROR_TIMEOUT_MS = 9000;
@@ -21,13 +22,14 @@ export function ToastHost() {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardInset = useKeyboardInset();
   const toast = useCurrentToast();
   const showToast = useShowToast();
   const runAction = useRunAction();
   // Above an open sheet, so that Undo never lies over the keypad.
   const position = useIsSheetOpen()
     ? { top: insets.top + SPACE.md }
-    : { bottom: insets.bottom + BOTTOM_OFFSET };
+    : { bottom: insets.bottom + keyboardInset + BOTTOM_OFFSET };
 
   useAnnouncement(toast?.message);
 

@@ -30,6 +30,8 @@ function isSameYear(a: DayNumber, b: DayNumber): boolean {
 
 /** All values are wall-clock values formatted as UTC, so the device's zone has no effect. */
 export function createDateFormatter({ languageTag, uses24HourClock }: DeviceLocale, t: TFunction) {
+  // Hermes on iOS applies a calendar only when the language tag names it.
+  const locale = `${languageTag.split('-u-')[0]}-u-ca-gregory`;
   // Constructing an Intl.DateTimeFormat is slow on Hermes.
   const formatCache = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
   const timeOptions: Intl.DateTimeFormatOptions = uses24HourClock
@@ -38,8 +40,7 @@ export function createDateFormatter({ languageTag, uses24HourClock }: DeviceLoca
 
   function formatWallClock(wallClockMs: number, options: Intl.DateTimeFormatOptions): string {
     const format =
-      formatCache.get(options) ??
-      new Intl.DateTimeFormat(languageTag, { ...options, calendar: 'gregory', timeZone: 'UTC' });
+      formatCache.get(options) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
     formatCache.set(options, format);
     return format.format(wallClockMs);
   }

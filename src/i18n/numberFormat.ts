@@ -1,12 +1,12 @@
 import type { Fraction } from 'fraction.js';
 import { convertToFraction, MAX_DECIMALS, roundHalfAwayFromZero } from '../domain/decimal';
 import { formatDuration } from '../domain/duration';
+import { memoize } from '../domain/memoize';
 import type { NumberMarks } from '../domain/numberInput';
 
 const MINUS_SIGN = '−';
 
 export function createNumberFormatter(languageTag: string, regionMarks?: NumberMarks) {
-  // Latin digits match the keypad in every locale.
   const localeFormat = new Intl.NumberFormat(languageTag, { numberingSystem: 'latn' });
   // Hermes on iOS has no formatToParts, so the marks come from a formatted sample.
   const sampleMarks = localeFormat.format(11111.1).replace(/\p{Nd}/gu, '');
@@ -15,16 +15,25 @@ export function createNumberFormatter(languageTag: string, regionMarks?: NumberM
     decimalMark: sampleMarks.slice(-1),
   };
 
+  // Intl supplies only the grouping, such as "#,##,###". The digits stay Latin like the keypad's,
+  // although Hermes on iOS ignores `numberingSystem`, and no number costs a call into Java.
+  const getIntegerPattern = memoize((digitCount: number) =>
+    localeFormat
+      .format(Number('1'.repeat(digitCount)))
+      .replace(/\P{Nd}/gu, marks.groupMark)
+      .replace(/\p{Nd}/gu, '#'),
+  );
+
   /** Rounds half away from zero and omits trailing zeros. */
   function formatNumber(value: number | Fraction, maxDecimals = MAX_DECIMALS): string {
     const rounded = roundHalfAwayFromZero(convertToFraction(value), maxDecimals);
-    // Only the integer part passes through a double, so large totals keep their decimals.
-    const [integerDigits, fractionDigits] = rounded.abs().toString().split('.');
+    const [integerDigits = '', fractionDigits] = rounded.abs().toString().split('.');
     const sign = rounded.lt(0) ? MINUS_SIGN : '';
     const fractionPart = fractionDigits ? marks.decimalMark + fractionDigits : '';
-    const integerPart = localeFormat
-      .format(Number(integerDigits))
-      .replace(/\P{Nd}/gu, marks.groupMark);
+    const integerPart = [...integerDigits].reduce(
+      (pattern, digit) => pattern.replace('#', digit),
+      getIntegerPattern(integerDigits.length),
+    );
     return sign + integerPart + fractionPart;
   }
 

@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Route } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar } from 'react-native';
 import { SheetHost } from '../components/sheets/SheetHost';
 import { ToastHost } from '../components/ToastHost';
 import { usePalette } from '../context/theme';
@@ -14,14 +13,13 @@ import { LINKING } from './linking';
 export const AppShell = memo(function Shell() {
   const { t } = useTranslation();
   const palette = usePalette();
-  const isDark = palette.colorScheme === 'dark';
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
-      dark: isDark,
+      dark: palette.colorScheme === 'dark',
       colors: { ...DefaultTheme.colors, background: palette.page, card: palette.card },
     }),
-    [isDark, palette],
+    [palette],
   );
 
   // Browsers keep titles in their history, so a title never contains a parameter's name.
@@ -38,7 +36,6 @@ export const AppShell = memo(function Shell() {
       theme={theme}
       documentTitle={{ formatter: formatDocumentTitle }}
     >
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <SheetHost overlay={<ToastHost />}>
         <AppStack />
       </SheetHost>

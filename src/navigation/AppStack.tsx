@@ -2,6 +2,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import { usePalette } from '../context/theme';
 import { EntrySheet } from '../screens/entry/EntrySheet';
 import { GoalsPage } from '../screens/goals/GoalsPage';
 import { GroupEntrySheet } from '../screens/groupEntry/GroupEntrySheet';
@@ -35,8 +36,15 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
 };
 
 export function AppStack() {
+  const screenOptions: NativeStackNavigationOptions = {
+    headerShown: false,
+    // The StatusBar component calls an API that does nothing from iOS 27.
+    statusBarStyle: usePalette().colorScheme === 'dark' ? 'light' : 'dark',
+    // From iOS 26 a swipe anywhere goes back by default, which would take over a drag on a chart.
+    fullScreenGestureEnabled: false,
+  };
   return (
-    <Stack.Navigator screenLayout={renderRouteBoundary} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenLayout={renderRouteBoundary} screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="ParameterDetail" component={ParameterDetailPage} />
       <Stack.Screen name="ParameterCreate" component={ParameterCreatePage} />

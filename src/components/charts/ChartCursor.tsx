@@ -112,7 +112,8 @@ export function ChartCursor({ cursor, valueText, findIndex }: ChartCursorProps) 
       {...keyboardProps}
       accessible
       tabIndex={0}
-      role="slider"
+      // On iOS, role="slider" does not give the trait that VoiceOver's swipe actions need.
+      accessibilityRole="adjustable"
       aria-label={t('chart.cursor')}
       aria-valuemin={0}
       aria-valuemax={itemCount}

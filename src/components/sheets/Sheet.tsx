@@ -1,6 +1,6 @@
-import { type ReactNode, useContext, useEffect, useId, useState } from 'react';
+import { type ReactNode, useContext, useEffect, useId, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../context/layout';
@@ -10,6 +10,7 @@ import { RADIUS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { ColorDot } from '../ColorDot';
 import { IconButton } from '../controls/Button';
+import { useKeyboardInset } from '../useKeyboardInset';
 import { SheetBody, type SheetBodyProps } from './SheetBody';
 import { SheetActiveContext, useRegisterOpenSheet } from './SheetHost';
 import { useDismissKeys } from './useDismissKeys';
@@ -42,6 +43,7 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardInset = useKeyboardInset();
   const { isWide } = useLayout();
   const motion = useMotion();
   const viewId = useId();
@@ -50,6 +52,13 @@ export function Sheet({
 
   useRegisterOpenSheet(isActive);
   useDismissKeys(viewId, isActive, onClose);
+
+  // Otherwise the keyboard keeps typing into a field that this sheet covers.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, []);
 
   useEffect(() => {
     Animated.timing(translateY, { ...motion, toValue: 0 }).start();
@@ -62,11 +71,16 @@ export function Sheet({
     onUpdate: event => translateY.setValue(Math.max(0, event.translationY)),
     onDeactivate: event => {
       Animated.timing(translateY, { ...motion, toValue: 0 }).start();
-      if (event.translationY > DISMISS_DRAG_DISTANCE) {
+      if (!event.canceled && event.translationY > DISMISS_DRAG_DISTANCE) {
         onClose();
       }
     },
   });
+
+  const framePadding = {
+    paddingTop: insets.top + SPACE.lg,
+    paddingBottom: keyboardInset + (isWide ? insets.bottom : 0),
+  };
 
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -77,10 +91,7 @@ export function Sheet({
         onPress={() => onClose()}
         style={styles.backdrop}
       />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.frame, isWide && styles.wideFrame, { paddingTop: insets.top + SPACE.lg }]}
-      >
+      <View style={[styles.frame, isWide && styles.wideFrame, framePadding]}>
         <Animated.View
           id={viewId}
           role="dialog"
@@ -127,7 +138,7 @@ export function Sheet({
           <SheetBody {...bodyProps} />
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </View>
   );
 }

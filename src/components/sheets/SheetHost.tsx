@@ -67,6 +67,7 @@ export function SheetHost({ children, overlay }: SheetHostProps) {
         <View
           key={portalId}
           aria-hidden={portalId !== topPortalId}
+          collapsable={false}
           style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
         >
           <SheetActiveContext value={isVisible}>{node}</SheetActiveContext>

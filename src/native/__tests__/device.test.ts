@@ -21,3 +21,15 @@ test('the separators of the region override those of the language', () => {
 test('the 24-hour setting overrides the language', () => {
   expect(createFormatter(getNativeLocale()).formatTime(19 * 60)).toBe('19:00');
 });
+
+test('digits are Latin where Intl ignores numberingSystem, as on iOS', () => {
+  const { NumberFormat } = Intl;
+  jest.spyOn(Intl, 'NumberFormat').mockImplementationOnce(locale => new NumberFormat(locale));
+  const { formatNumber } = createFormatter({ ...getNativeLocale(), languageTag: 'bn-BD' });
+  expect(formatNumber(1234567.5)).toBe('12.34.567,5');
+});
+
+test('years are Gregorian in a region with another default calendar', () => {
+  const { formatDay } = createFormatter({ ...getNativeLocale(), languageTag: 'th-TH' });
+  expect(formatDay(0, 'year')).toContain('1970');
+});

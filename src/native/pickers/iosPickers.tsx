@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Touchable } from '../../components/controls/Touchable';
 import { Sheet } from '../../components/sheets/Sheet';
@@ -56,15 +56,9 @@ interface SheetPickerProps extends Omit<PickerSheetProps, 'onClose'> {
 
 function SheetPicker({ accessibilityLabel, children, ...sheetProps }: SheetPickerProps) {
   const [isOpen, setIsOpen] = useState(false);
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
-      <Touchable label={accessibilityLabel} onPress={openSheet}>
+      <Touchable label={accessibilityLabel} onPress={() => setIsOpen(true)}>
         {children}
       </Touchable>
       {isOpen && (
