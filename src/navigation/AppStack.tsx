@@ -25,6 +25,7 @@ import { WidgetsPage } from '../screens/widgets/WidgetsPage';
 import { MOTION_DURATION_MS } from '../theme';
 import { MainTabs } from './MainTabs';
 import { renderRouteBoundary } from './RouteBoundary';
+import { overrideStackRouter } from './stackRouter';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
@@ -44,7 +45,11 @@ export function AppStack() {
     fullScreenGestureEnabled: false,
   };
   return (
-    <Stack.Navigator screenLayout={renderRouteBoundary} screenOptions={screenOptions}>
+    <Stack.Navigator
+      UNSTABLE_router={overrideStackRouter}
+      screenLayout={renderRouteBoundary}
+      screenOptions={screenOptions}
+    >
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="ParameterDetail" component={ParameterDetailPage} />
       <Stack.Screen name="ParameterCreate" component={ParameterCreatePage} />

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../context/services';
 import { useRunAction } from '../context/useRunAction';
@@ -12,13 +12,10 @@ export function useReminderTaps(): void {
   const runAction = useRunAction();
 
   function openSheet({ parameterId, groupId }: ReminderTarget): void {
-    const [name, params] = groupId ? ['GroupEntry', { groupId }] : ['Entry', { parameterId }];
-    const topRoute = navigation.getState()?.routes.at(-1);
-    const isOpen =
-      topRoute?.name === name && JSON.stringify(topRoute.params) === JSON.stringify(params);
-    // A push keeps what was typed into another open sheet, whose params `navigate` would replace.
-    if (!isOpen) {
-      navigation.dispatch(StackActions.push(name, params));
+    if (groupId) {
+      navigation.navigate('GroupEntry', { groupId });
+    } else if (parameterId) {
+      navigation.navigate('Entry', { parameterId });
     }
   }
 

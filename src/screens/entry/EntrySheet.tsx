@@ -38,10 +38,9 @@ export function EntrySheet({ route }: RouteProps<'Entry'>) {
   if (!parameter) {
     return <NotFoundPage />;
   }
-  // A link can replace the params of the open sheet; the keys then reset its form.
   return entryId ? (
-    <StoredEntryLoader key={entryId} parameter={parameter} entryId={entryId} />
+    <StoredEntryLoader parameter={parameter} entryId={entryId} />
   ) : (
-    <NewEntrySheet key={parameterId} parameter={parameter} date={date} />
+    <NewEntrySheet parameter={parameter} date={date} />
   );
 }
