@@ -101,3 +101,7 @@ export function countDays(range: DayRange): number {
 export function listWeekdays(weekStart: Weekday): Weekday[] {
   return [...WEEKDAYS.slice(weekStart), ...WEEKDAYS.slice(0, weekStart)];
 }
+
+export function isSameRange(first: DayRange, second: DayRange): boolean {
+  return first.startDay === second.startDay && first.endDay === second.endDay;
+}

@@ -43,7 +43,7 @@ export function LogFilterBar({ state }: { state: LogFilterState }) {
             <Chip
               key={tag.id}
               role="checkbox"
-              label={`#${tag.name}`}
+              label={t('organize.tag.displayName', { name: tag.name })}
               dotColor={tag.color}
               isSelected={tagIds.includes(tag.id)}
               onPress={() => setFilter({ groupIds, tagIds: toggleItem(tagIds, tag.id) })}

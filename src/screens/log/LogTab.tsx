@@ -36,17 +36,21 @@ export function LogTab() {
   const filterState = useLogFilter();
   const { parameters } = filterState;
   const [day, selectDay] = useSelectedDay(today);
-  const { data, hasFailed, retry } = useLiveQuery(
+  const {
+    data: dayLog,
+    hasFailed,
+    retry,
+  } = useLiveQuery(
     useCallback(
-      async (db: SqlExecutor) => ({ day, dayLog: await loadDayLog(db, activeParameters, day) }),
+      (db: SqlExecutor) => loadDayLog(db, activeParameters, day),
       [activeParameters, day],
     ),
   );
   const isNarrow = useLayout().width < MIN_FULL_SUBTITLE_WIDTH;
   const hasParameters = activeParameters.length > 0;
-  const isListReady = data && !hasFailed && filterState.isLoaded && parameters.length > 0;
+  const isListReady = dayLog && !hasFailed && filterState.isLoaded && parameters.length > 0;
   const progress = {
-    loggedCount: parameters.filter(({ id }) => data?.dayLog[id]?.summary).length,
+    loggedCount: parameters.filter(({ id }) => dayLog?.[id]?.summary).length,
     totalCount: parameters.length,
   };
 
@@ -89,7 +93,7 @@ export function LogTab() {
         <LogFilterBar state={filterState} />
       </View>
       {isListReady ? (
-        <LogList parameters={parameters} day={data.day} dayLog={data.dayLog} />
+        <LogList parameters={parameters} day={day} dayLog={dayLog} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
           {renderPlaceholder()}

@@ -9,6 +9,7 @@ import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
 import { useLiveQuery } from '../../context/useLiveQuery';
 import { getAggregateChange, summarizeRange } from '../../domain/aggregation';
+import { isSameRange } from '../../domain/periods';
 import { getElapsedRange, getPreviousRange } from '../../domain/periodSelection';
 import type { Formatter } from '../../i18n/formatter';
 import { type FormattedValue, joinCaption } from '../../i18n/valueFormat';
@@ -52,11 +53,7 @@ function useChangeCaption({ parameter, period, range, days }: ParameterDetail): 
     ),
   );
   const expectedRange = getPreviousRange(period, range, today);
-  if (
-    !previous ||
-    previous.startDay !== expectedRange?.startDay ||
-    previous.endDay !== expectedRange.endDay
-  ) {
+  if (!previous || !expectedRange || !isSameRange(previous, expectedRange)) {
     return null;
   }
   const current = summarizeRange(days, getElapsedRange(range, today));

@@ -12,6 +12,7 @@ import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
 import { createThemedStyles } from '../../context/theme';
 import { useLiveQuery } from '../../context/useLiveQuery';
+import { isSameRange } from '../../domain/periods';
 import { joinValue } from '../../i18n/valueFormat';
 import type { SqlExecutor } from '../../services/sql';
 import { SPACE, TEXT_STYLES } from '../../theme';
@@ -69,11 +70,16 @@ export function StatisticsCard({ detail }: { detail: ParameterDetail }) {
   const { today } = useCatalog();
   const query = useLiveQuery(
     useCallback(
-      (db: SqlExecutor) => loadExtendedStatistics(db, parameter, range, today),
+      async (db: SqlExecutor) => ({
+        range,
+        statistics: await loadExtendedStatistics(db, parameter, range, today),
+      }),
       [parameter, range, today],
     ),
   );
-  const furtherItems = listFurtherStatistics(detail, query.data, today, formatter);
+  const statistics =
+    query.data && isSameRange(query.data.range, range) ? query.data.statistics : undefined;
+  const furtherItems = listFurtherStatistics(detail, statistics, today, formatter);
   return (
     <Card role="region" aria-label={t('detail.statistics.label')}>
       <StatisticGrid kind="main" items={listMainStatistics(detail, formatter)} />

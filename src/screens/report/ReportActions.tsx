@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ActionContext } from '../../actions/actionContext';
+import { loadChosenRange } from '../../actions/comparison';
 import { loadReport, type ReportSelection } from '../../actions/report';
 import { exportCsv } from '../../actions/transfer/exportCsv';
 import { writeExportFile } from '../../actions/transfer/writeExportFile';
@@ -9,7 +10,6 @@ import { Button } from '../../components/controls/Button';
 import { useCatalog } from '../../context/catalog';
 import { useServices } from '../../context/services';
 import { SPACE } from '../../theme';
-import type { DayRange } from '../../types';
 import { FileExportSheets } from '../shared/transfer/FileExportSheets';
 import { useFileExport } from '../shared/transfer/useFileExport';
 import { renderReportHtml } from './html/renderReportHtml';
@@ -17,12 +17,7 @@ import { buildReportContent } from './reportContent';
 
 const REPORT_FILE = { baseName: 'report', extension: 'html', mimeType: 'text/html' };
 
-interface ReportActionsProps {
-  selection: ReportSelection;
-  range: DayRange;
-}
-
-export function ReportActions({ selection, range }: ReportActionsProps) {
+export function ReportActions({ selection }: { selection: ReportSelection }) {
   const { t } = useTranslation();
   const { printHtml } = useServices();
   const catalog = useCatalog();
@@ -41,7 +36,10 @@ export function ReportActions({ selection, range }: ReportActionsProps) {
       writeExportFile(context, REPORT_FILE, async file => file.append(await createHtml(context))),
     );
   const exportEntries = () =>
-    fileExport.start((context, monitor) => exportCsv(context, monitor, { ...selection, range }));
+    fileExport.start(async (context, monitor) => {
+      const range = await context.store.read(db => loadChosenRange(db, selection, catalog.today));
+      return exportCsv(context, monitor, { ...selection, range });
+    });
 
   return (
     <View style={styles.row}>

@@ -6,9 +6,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { StackScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { useCatalog } from '../../context/catalog';
+import { useCatalog, useParameter } from '../../context/catalog';
 import { useLiveQuery } from '../../context/useLiveQuery';
 import type { SqlExecutor } from '../../services/sql';
+import type { Parameter } from '../../types';
+import { NotFoundPage } from '../notFound/NotFoundPage';
 import type { RouteProps } from '../routes';
 import { ReportActions } from './ReportActions';
 import { ReportOptions } from './ReportOptions';
@@ -19,9 +21,8 @@ const DEFAULT_PARAMETER_COUNT = 3;
 /** Free text is as private as notes, so a text parameter is selected only on request. */
 function createInitialSelection(
   catalog: Catalog,
-  parameterId: string | undefined,
+  requestedParameter: Parameter | undefined,
 ): ReportSelection {
-  const requestedParameter = catalog.parameters.find(({ id }) => id === parameterId);
   const parameters = requestedParameter
     ? [requestedParameter]
     : catalog.activeParameters
@@ -39,8 +40,10 @@ function createInitialSelection(
 export function ReportPage({ route }: RouteProps<'Report'>) {
   const { t } = useTranslation();
   const catalog = useCatalog();
+  const linkedId = route.params?.parameterId;
+  const linkedParameter = useParameter(linkedId);
   const [selection, setSelection] = useState(() =>
-    createInitialSelection(catalog, route.params?.parameterId),
+    createInitialSelection(catalog, linkedParameter),
   );
   const query = useLiveQuery(
     useCallback(
@@ -49,6 +52,9 @@ export function ReportPage({ route }: RouteProps<'Report'>) {
     ),
   );
 
+  if (linkedId !== undefined && !linkedParameter) {
+    return <NotFoundPage />;
+  }
   if (catalog.parameters.length === 0) {
     return (
       <StackScreen title={t('screens.Report')}>
@@ -60,9 +66,7 @@ export function ReportPage({ route }: RouteProps<'Report'>) {
       </StackScreen>
     );
   }
-  const footer = query.data?.entryCount ? (
-    <ReportActions selection={selection} range={query.data.range} />
-  ) : null;
+  const footer = query.data?.entryCount ? <ReportActions selection={selection} /> : null;
   return (
     <StackScreen title={t('screens.Report')} footer={footer}>
       <ReportOptions
