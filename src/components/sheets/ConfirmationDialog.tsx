@@ -32,6 +32,14 @@ export function ConfirmationDialog({
 }: ConfirmationDialogProps) {
   const { t } = useTranslation();
   const { submit, isPending, getError } = useSubmission();
+
+  // Closing would not stop a running `onConfirm`, which may navigate when it finishes.
+  function closeUnlessPending(): void {
+    if (!isPending) {
+      onClose();
+    }
+  }
+
   const footer = (
     <>
       <ErrorText message={getError()} />
@@ -51,7 +59,7 @@ export function ConfirmationDialog({
     </>
   );
   return (
-    <Sheet title={title} footer={footer} onClose={onClose}>
+    <Sheet title={title} footer={footer} onClose={closeUnlessPending}>
       <AppText tone="normal">{message}</AppText>
       {children}
     </Sheet>

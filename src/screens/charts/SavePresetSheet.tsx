@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { saveChartPreset } from '../../actions/chartPresets';
 import { Button } from '../../components/controls/Button';
 import { TextField } from '../../components/controls/TextField';
-import { ErrorText } from '../../components/ErrorText';
-import { Sheet } from '../../components/sheets/Sheet';
+import { EditorSheet } from '../../components/sheets/EditorSheet';
 import { useShowToast } from '../../context/toast';
 import { useSubmission } from '../../context/useSubmission';
 import { type ChartConfig, getCustomRange } from '../../domain/chartConfig';
@@ -25,7 +24,8 @@ export function SavePresetSheet({ config, openPreset, onSaved, onClose }: SavePr
   const showToast = useShowToast();
   const { submit, getError, clearError } = useSubmission();
   const { defaultName, caption } = useChartDescription(config);
-  const [name, setName] = useState(openPreset?.name ?? '');
+  const initialName = openPreset?.name ?? '';
+  const [name, setName] = useState(initialName);
 
   function savePreset(presetId: string | null): void {
     submit(async context => {
@@ -44,29 +44,29 @@ export function SavePresetSheet({ config, openPreset, onSaved, onClose }: SavePr
     clearError();
   }
 
-  const footer = (
-    <>
-      <ErrorText message={getError()} />
-      <Button
-        label={t(openPreset ? 'compare.presets.saveAsNew' : 'common.save')}
-        onPress={() => savePreset(null)}
-      />
-      {openPreset && (
-        <Button
-          variant="secondary"
-          label={
-            openPreset.name
-              ? t('compare.presets.updateNamed', { name: openPreset.name })
-              : t('compare.presets.update')
-          }
-          onPress={() => savePreset(openPreset.id)}
-        />
-      )}
-    </>
+  const updateButton = openPreset && (
+    <Button
+      variant="secondary"
+      label={
+        openPreset.name
+          ? t('compare.presets.updateNamed', { name: openPreset.name })
+          : t('compare.presets.update')
+      }
+      onPress={() => savePreset(openPreset.id)}
+    />
   );
 
   return (
-    <Sheet title={t('compare.presets.save')} subtitle={caption} footer={footer} onClose={onClose}>
+    <EditorSheet
+      title={t('compare.presets.save')}
+      subtitle={caption}
+      error={getError()}
+      hasTypedText={name !== initialName}
+      saveLabel={openPreset && t('compare.presets.saveAsNew')}
+      secondaryButton={updateButton}
+      onSave={() => savePreset(null)}
+      onClose={onClose}
+    >
       <TextField
         label={t('compare.presets.name')}
         placeholder={defaultName}
@@ -78,6 +78,6 @@ export function SavePresetSheet({ config, openPreset, onSaved, onClose }: SavePr
         onChangeText={changeName}
         onSubmitEditing={openPreset ? undefined : () => savePreset(null)}
       />
-    </Sheet>
+    </EditorSheet>
   );
 }

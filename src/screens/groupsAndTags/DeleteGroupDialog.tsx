@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ActionContext } from '../../actions/actionContext';
 import { countGroupReminders, deleteGroup } from '../../actions/categories';
 import { AppText } from '../../components/AppText';
+import { LoadFailure } from '../../components/QueryView';
 import { ConfirmationDialog } from '../../components/sheets/ConfirmationDialog';
 import { useShowToast } from '../../context/toast';
 import { useLiveQuery } from '../../context/useLiveQuery';
@@ -22,9 +23,11 @@ export function DeleteGroupDialog({
 }: DeleteGroupDialogProps) {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const { data: reminderCount } = useLiveQuery(
-    useCallback((db: SqlExecutor) => countGroupReminders(db, id), [id]),
-  );
+  const {
+    data: reminderCount,
+    hasFailed,
+    retry,
+  } = useLiveQuery(useCallback((db: SqlExecutor) => countGroupReminders(db, id), [id]));
 
   async function confirmDelete(context: ActionContext): Promise<void> {
     await deleteGroup(context, id);
@@ -41,6 +44,7 @@ export function DeleteGroupDialog({
       onConfirm={confirmDelete}
       onClose={onClose}
     >
+      {hasFailed && <LoadFailure onRetry={retry} />}
       {reminderCount ? (
         <AppText tone="normal">
           {t('organize.deleteGroup.reminders', { count: reminderCount })}

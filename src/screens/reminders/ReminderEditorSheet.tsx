@@ -8,11 +8,9 @@ import {
   saveReminder,
 } from '../../actions/reminders/editReminders';
 import { AppText } from '../../components/AppText';
-import { Button, IconButton } from '../../components/controls/Button';
 import { TimeChip } from '../../components/controls/DateTimeChips';
-import { ErrorText } from '../../components/ErrorText';
 import { RowCard } from '../../components/ListRow';
-import { Sheet } from '../../components/sheets/Sheet';
+import { EditorSheet } from '../../components/sheets/EditorSheet';
 import { useFormatter } from '../../context/formatter';
 import { createThemedStyles } from '../../context/theme';
 import { useShowToast } from '../../context/toast';
@@ -62,26 +60,16 @@ export function ReminderEditorSheet({ initialDraft, onClose }: ReminderEditorShe
     });
   }
 
-  const deleteButton = storedId ? (
-    <IconButton
-      icon="trash"
-      label={t('reminders.delete')}
-      tone="danger"
-      isPlain
-      onPress={() => removeReminder(storedId)}
-    />
-  ) : null;
-  const footer = (
-    <>
-      <ErrorText message={getError()} />
-      <Button label={t('common.save')} onPress={saveDraft} />
-    </>
-  );
   return (
-    <Sheet
+    <EditorSheet
       title={t(storedId ? 'reminders.editReminder' : 'reminders.newReminder')}
-      actions={deleteButton}
-      footer={footer}
+      error={getError()}
+      deleteAction={
+        storedId
+          ? { label: t('reminders.delete'), onPress: () => removeReminder(storedId) }
+          : undefined
+      }
+      onSave={saveDraft}
       onClose={onClose}
     >
       <TimeChip
@@ -106,7 +94,7 @@ export function ReminderEditorSheet({ initialDraft, onClose }: ReminderEditorShe
         error={getError('weekdays')}
         onChange={weekdays => changeDraft({ weekdays })}
       />
-    </Sheet>
+    </EditorSheet>
   );
 }
 

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Category, type CategoryKind, saveCategory } from '../../actions/categories';
-import { Button, IconButton } from '../../components/controls/Button';
 import { ColorPicker } from '../../components/controls/ColorPicker';
 import { TextField } from '../../components/controls/TextField';
-import { ErrorText } from '../../components/ErrorText';
-import { Sheet } from '../../components/sheets/Sheet';
+import { EditorSheet } from '../../components/sheets/EditorSheet';
 import { useCatalog } from '../../context/catalog';
 import { useSubmission } from '../../context/useSubmission';
 import { getPresetColor } from '../../domain/colors';
@@ -25,7 +23,8 @@ export function CategorySheet({ kind, category, onSaved, onDelete, onClose }: Ca
   const { t } = useTranslation();
   const categoryCount = useCatalog()[`${kind}s`].length;
   const { submit, getError, clearError } = useSubmission();
-  const [name, setName] = useState(category?.name ?? '');
+  const initialName = category?.name ?? '';
+  const [name, setName] = useState(initialName);
   const [color, setColor] = useState(category?.color ?? getPresetColor(categoryCount));
 
   function submitForm(): void {
@@ -36,26 +35,13 @@ export function CategorySheet({ kind, category, onSaved, onDelete, onClose }: Ca
     });
   }
 
-  const footer = (
-    <>
-      <ErrorText message={getError()} />
-      <Button label={t('common.save')} onPress={submitForm} />
-    </>
-  );
-  const deleteButton = onDelete && (
-    <IconButton
-      icon="trash"
-      tone="danger"
-      isPlain
-      label={t(`organize.${kind}.delete`)}
-      onPress={onDelete}
-    />
-  );
   return (
-    <Sheet
+    <EditorSheet
       title={t(`organize.${kind}.${category ? 'edit' : 'new'}`)}
-      actions={deleteButton}
-      footer={footer}
+      error={getError()}
+      hasTypedText={name !== initialName}
+      deleteAction={onDelete && { label: t(`organize.${kind}.delete`), onPress: onDelete }}
+      onSave={submitForm}
       onClose={onClose}
     >
       <TextField
@@ -73,6 +59,6 @@ export function CategorySheet({ kind, category, onSaved, onDelete, onClose }: Ca
         onSubmitEditing={submitForm}
       />
       <ColorPicker color={color} onChange={setColor} />
-    </Sheet>
+    </EditorSheet>
   );
 }

@@ -8,13 +8,11 @@ import {
   saveWidgetConfig,
   type WidgetDraft,
 } from '../../actions/widgets/widgetConfigs';
-import { Button, IconButton } from '../../components/controls/Button';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { SelectRow } from '../../components/controls/SelectRow';
-import { ErrorText } from '../../components/ErrorText';
 import { RowCard } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
-import { Sheet } from '../../components/sheets/Sheet';
+import { EditorSheet } from '../../components/sheets/EditorSheet';
 import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
 import { createThemedStyles } from '../../context/theme';
@@ -97,26 +95,14 @@ export function WidgetEditorSheet({ initialDraft, onClose }: WidgetEditorSheetPr
     });
   }
 
-  const removeButton = savedId !== undefined && (
-    <IconButton
-      icon="trash"
-      label={t('widgets.remove')}
-      tone="danger"
-      isPlain
-      onPress={() => removeSetup(savedId)}
-    />
-  );
-  const footer = (
-    <>
-      <ErrorText message={getError()} />
-      <Button label={t('common.save')} onPress={saveDraft} />
-    </>
-  );
   return (
-    <Sheet
+    <EditorSheet
       title={t(savedId ? 'widgets.edit' : 'widgets.create')}
-      actions={removeButton}
-      footer={footer}
+      error={getError()}
+      deleteAction={
+        savedId ? { label: t('widgets.remove'), onPress: () => removeSetup(savedId) } : undefined
+      }
+      onSave={saveDraft}
       onClose={onClose}
     >
       <RowCard>
@@ -134,7 +120,7 @@ export function WidgetEditorSheet({ initialDraft, onClose }: WidgetEditorSheetPr
         onChange={display => setDraft({ ...draft, display })}
       />
       <DraftPreviews {...draft} />
-    </Sheet>
+    </EditorSheet>
   );
 }
 

@@ -4,14 +4,12 @@ import { View } from 'react-native';
 import { loadCardPreview, type StoredCardContent } from '../../../actions/dashboard';
 import { saveCard } from '../../../actions/dashboardCards';
 import { Card } from '../../../components/Card';
-import { Button } from '../../../components/controls/Button';
 import { Field } from '../../../components/controls/Field';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { SelectRow } from '../../../components/controls/SelectRow';
-import { ErrorText } from '../../../components/ErrorText';
 import { RowCard } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
-import { Sheet } from '../../../components/sheets/Sheet';
+import { EditorSheet } from '../../../components/sheets/EditorSheet';
 import { useCatalog } from '../../../context/catalog';
 import { createThemedStyles } from '../../../context/theme';
 import { useShowToast } from '../../../context/toast';
@@ -65,16 +63,11 @@ export function CardSheet({ card, onClose }: CardSheetProps) {
     });
   }
 
-  const footer = (
-    <>
-      <ErrorText message={getError()} />
-      <Button label={t('common.save')} onPress={submitCard} />
-    </>
-  );
   return (
-    <Sheet
+    <EditorSheet
       title={t(isNew ? 'dashboard.edit.add' : 'dashboard.edit.sheetTitle')}
-      footer={footer}
+      error={getError()}
+      onSave={submitCard}
       onClose={onClose}
     >
       <View role="group" aria-label={t('dashboard.edit.preview')} style={styles.previewArea}>
@@ -115,7 +108,7 @@ export function CardSheet({ card, onClose }: CardSheetProps) {
           onChange={value => setPeriod(value)}
         />
       </Field>
-    </Sheet>
+    </EditorSheet>
   );
 }
 

@@ -1,13 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ActionContext } from '../../../actions/actionContext';
 import { deleteGoal, saveGoal } from '../../../actions/goals';
-import { Button, IconButton } from '../../../components/controls/Button';
 import { SelectRow } from '../../../components/controls/SelectRow';
-import { ErrorText } from '../../../components/ErrorText';
 import { RowCard } from '../../../components/ListRow';
-import { DiscardDialog } from '../../../components/sheets/DiscardGuard';
-import { Sheet } from '../../../components/sheets/Sheet';
+import { EditorSheet } from '../../../components/sheets/EditorSheet';
 import { useCatalog } from '../../../context/catalog';
 import { useFormatter } from '../../../context/formatter';
 import { useShowToast } from '../../../context/toast';
@@ -40,7 +36,6 @@ export function GoalEditorSheet({ subject: { parameter, goal }, onClose }: GoalE
   const showToast = useShowToast();
   const { form, hasTypedText, updateForm } = useGoalForm(parameter, goal);
   const { submit, getError, clearError } = useSubmission();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function changeForm(changes: Partial<GoalForm>): void {
     clearError();
@@ -69,27 +64,19 @@ export function GoalEditorSheet({ subject: { parameter, goal }, onClose }: GoalE
     onClose();
   }
 
-  const deleteButton = goal && (
-    <IconButton
-      icon="trash"
-      label={t('goals.editor.delete')}
-      tone="danger"
-      isPlain
-      onPress={() => submit(context => removeGoal(context, goal.id))}
-    />
-  );
-  const footer = (
-    <>
-      <ErrorText message={getError() ?? getError('endDate')} />
-      <Button label={t('common.save')} onPress={() => submit(saveForm)} />
-    </>
-  );
+  const deleteAction = goal && {
+    label: t('goals.editor.delete'),
+    onPress: () => submit(context => removeGoal(context, goal.id)),
+  };
+
   return (
-    <Sheet
+    <EditorSheet
       title={t(goal ? 'goals.editGoal' : 'goals.newGoal')}
-      actions={deleteButton}
-      footer={footer}
-      onClose={hasTypedText ? () => setIsConfirmingDiscard(true) : onClose}
+      error={getError() ?? getError('endDate')}
+      hasTypedText={hasTypedText}
+      deleteAction={deleteAction}
+      onSave={() => submit(saveForm)}
+      onClose={onClose}
     >
       <RowCard>
         <SelectRow
@@ -103,9 +90,6 @@ export function GoalEditorSheet({ subject: { parameter, goal }, onClose }: GoalE
       </RowCard>
       <GoalTargetFields form={form} error={getError('value')} onChange={changeForm} />
       <GoalScheduleFields form={form} canPause={goal !== undefined} onChange={changeForm} />
-      {isConfirmingDiscard && (
-        <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
-      )}
-    </Sheet>
+    </EditorSheet>
   );
 }
