@@ -1,15 +1,10 @@
+import { createFirstParameter, deleteAllData, openTab } from './support/controls';
+import { runSql } from './support/database';
 import { downloadFile, LARGE_BACKUP, pickBackup, startPausedImport } from './support/files';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 import { listStoredEntries, pressKeys } from './support/logging';
 
 const WATER = { name: 'Water', entries: [['2026-12-01T08:00', 250]] };
-
-function runSql(page, sql) {
-  return page.evaluate(async statement => {
-    const { store } = await window.devTools.getContext();
-    return store.read(db => db.execute(statement));
-  }, sql);
-}
 
 test('acceptance 7: create, log, chart and export all work offline', async ({
   page,
@@ -20,15 +15,13 @@ test('acceptance 7: create, log, chart and export all work offline', async ({
   await page.evaluate(() => document.fonts.ready);
   await context.setOffline(true);
 
-  await page.getByRole('button', { name: 'Create your first parameter' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Weight');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await createFirstParameter(page, 'Weight');
   await page.getByRole('button', { name: 'Log Weight' }).click();
   await pressKeys(page, '7', '2');
   await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('tab', { name: 'Charts' }).click();
+  await openTab(page, 'Charts');
   await expect(page.getByLabel(/chart.*Weight.*72/i)).toBeVisible();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
 
   const { text } = await downloadFile(page, 'Export backup');
   expect(JSON.parse(text).entries).toMatchObject([{ numValue: 72 }]);
@@ -41,12 +34,9 @@ test('acceptance 10: export, delete all and import restores every record', async
   await openApp({ path: '/settings', withSampleHistory: true });
   const { text } = await downloadFile(page, 'Export backup');
   const original = JSON.parse(text);
-  await page.getByRole('button', { name: 'Delete all data' }).click();
-  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
-  await page.getByRole('button', { name: 'Delete everything' }).click();
-  await expect(page.getByText('All data deleted')).toBeVisible();
+  await deleteAllData(page);
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await pickBackup(page, text);
   await expect(page.getByRole('dialog', { name: 'Import complete' })).toContainText(
     `${original.entries.length.toLocaleString('en-GB')}entries added`,
@@ -118,7 +108,7 @@ test("the Dashboard's nudge exports a backup, whose time Settings shows", async 
   await openApp({ parameters: [WATER] });
   await downloadFile(page, 'Export backup');
   await expect(page.getByText('Time for a backup')).toBeHidden();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await expect(page.getByText(/Last backup: today, 14:3\d/)).toBeVisible();
 });
 

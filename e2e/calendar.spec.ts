@@ -1,3 +1,4 @@
+import { scrollUntilRendered } from './support/controls';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 
 const PARAMETERS = [
@@ -88,8 +89,5 @@ test('search loads more results at the end of the list', async ({ page, openApp 
   await openApp({ path: '/search', parameters: [{ name: 'Journal', type: 'text', entries }] });
   await page.getByRole('searchbox').fill('line');
   await page.getByRole('heading', { name: 'More than 50 results' }).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 5000);
-    expect(await page.getByRole('button', { name: 'Line 0' }).count()).toBe(1);
-  }).toPass({ intervals: [100], timeout: 15_000 });
+  await scrollUntilRendered(page, page.getByRole('button', { name: 'Line 0' }), 5000);
 });

@@ -1,4 +1,6 @@
+import { openTab } from './support/controls';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { saveValue } from './support/logging';
 
 const buildParameters = count =>
   Array.from({ length: count }, (_, index) => ({ name: `P${index + 1}` }));
@@ -39,7 +41,7 @@ test('acceptance 1: a fresh install shows the empty prompt and no ads', async ({
   await expectNoAxeViolations(page);
   // The fixture also fails the test on any request to another origin.
   for (const name of ['Log', 'Calendar', 'Charts', 'Settings', 'Dashboard']) {
-    await page.getByRole('tab', { name }).click();
+    await openTab(page, name);
     await expect(page.getByRole('main')).not.toContainText(/sponsored|advertisement/i);
     await expect(page.locator('iframe, embed, object')).toHaveCount(0);
   }
@@ -61,13 +63,12 @@ test('a card changes when a value is logged from it, the Entry sheet or the Log 
   await expect(card).toContainText('500 ml');
 
   await page.getByRole('button', { name: 'Log Water', exact: true }).click();
-  await page.getByRole('textbox', { name: 'Value' }).fill('100');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await saveValue(page, '100');
   await expect(card).toContainText('600 ml');
 
-  await page.getByRole('tab', { name: 'Log' }).click();
+  await openTab(page, 'Log');
   await usualAmount.click();
-  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  await openTab(page, 'Dashboard');
   await expect(card).toContainText('850 ml');
 });
 

@@ -1,3 +1,4 @@
+import { runSql } from './support/database';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 import { listStoredEntries, pressKeys } from './support/logging';
 
@@ -61,6 +62,7 @@ test('the keypad alone logs a negative value, and a double tap on Save stores it
 
 test('the keypad continues after pasted text', async ({ page, openApp }) => {
   await openApp({ path: '/parameters/weight/entry', parameters: [{ name: 'Weight' }] });
+  await expect(getValueField(page)).toBeFocused();
   await page.keyboard.insertText('72');
   await pressKeys(page, 'Decimal point', '5');
   await expect(getValueField(page)).toHaveValue('72.5');
@@ -68,10 +70,7 @@ test('the keypad continues after pasted text', async ({ page, openApp }) => {
 
 test('a failed save says so and keeps the input', async ({ page, openApp }) => {
   await openApp({ path: '/parameters/weight/entry', parameters: [{ name: 'Weight' }] });
-  await page.evaluate(async () => {
-    const { store } = await window.devTools.getContext();
-    await store.read(db => db.execute('PRAGMA query_only = ON'));
-  });
+  await runSql(page, 'PRAGMA query_only = ON');
   await getValueField(page).fill('70');
   await getSaveButton(page).click();
   await expect(page.getByRole('alert')).toContainText('couldn’t be saved');

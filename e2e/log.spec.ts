@@ -9,9 +9,10 @@ test('each tap adds an entry, and Undo removes the last one', async ({ page, ope
   await openApp({ path: '/log', parameters: [{ name: 'Medication', type: 'boolean', entries }] });
   await pressButton(page, 'Log Medication: No');
   await expect(getRow(page, 'Medication')).toContainText('2 entries · Yes at 08:05, No at 14:30');
-  await expectNoAxeViolations(page);
+
   await pressButton(page, 'Undo');
   await expect(getRow(page, 'Medication')).toContainText('Yes · 08:05');
+  await expectNoAxeViolations(page);
 });
 
 test('the day switcher logs on a past day and leaves today unchecked', async ({

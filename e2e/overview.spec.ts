@@ -1,3 +1,4 @@
+import { scrollUntilRendered } from './support/controls';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 
 const PARAMETERS = [
@@ -41,8 +42,5 @@ test('the last of 200 parameters can be reached', async ({ page, openApp }) => {
   }));
   await openApp({ path: '/overview', isPro: true, parameters });
   await page.getByRole('img', { name: 'P0, 20 Jan: 0' }).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 30_000);
-    expect(await page.getByLabel('P199, 20 Jan: 199').count()).toBe(1);
-  }).toPass({ intervals: [100], timeout: 30_000 });
+  await scrollUntilRendered(page, page.getByLabel('P199, 20 Jan: 199'), 30_000);
 });

@@ -1,3 +1,5 @@
+import { openTab } from './support/controls';
+import { runSql } from './support/database';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 
 const STEPS = {
@@ -17,7 +19,6 @@ const GRACE_PERIOD_MS = 7 * 24 * 60 * 60_000;
 const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getUpgradeSheet = page => page.getByRole('dialog', { name: 'Daynotch Pro' });
 const getProStatus = page => page.getByRole('button', { name: /^Daynotch Pro/ });
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const updateStandIn = (page, changes) =>
   page.evaluate(state => window.devTools.billing.updateState(state), changes);
 
@@ -134,10 +135,7 @@ test('nothing is lost from purchase through an outage to restore', async ({ page
   });
 
   await updateStandIn(page, { hasOutage: true });
-  const [{ proCheckedAt }] = await page.evaluate(async () => {
-    const { store } = await window.devTools.getContext();
-    return store.read(db => db.execute('SELECT proCheckedAt FROM settings'));
-  });
+  const [{ proCheckedAt }] = await runSql(page, 'SELECT proCheckedAt FROM settings');
 
   await test.step('Pro holds after 7 days of outage', async () => {
     await page.clock.setFixedTime(proCheckedAt + GRACE_PERIOD_MS);

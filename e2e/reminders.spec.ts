@@ -65,6 +65,7 @@ test('acceptance 9: a denied permission shows a banner that leads to the setting
 
 test('the editor needs at least one weekday', async ({ page, openApp }) => {
   await openApp({ path: '/reminders?parameterId=weight', parameters: PARAMETERS });
+  await expect(page.getByRole('checkbox')).toHaveCount(7);
   for (const checkbox of await page.getByRole('checkbox').all()) {
     await checkbox.click();
   }

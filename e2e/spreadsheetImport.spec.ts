@@ -1,17 +1,8 @@
+import { chooseFile, createFile } from './support/files';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 
 const FIXTURE_DIRECTORY = 'src/domain/spreadsheet/__tests__/fixtures';
 const PATH = '/import';
-
-async function chooseFile(page, file) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose file' }).click();
-  await (await fileChooser).setFiles(file);
-}
-
-function createFile(name, content) {
-  return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
-}
 
 test('asks what the file cannot settle before it imports', async ({ page, openApp }) => {
   await openApp({ path: PATH });

@@ -10,15 +10,19 @@ export async function downloadFile(page, buttonName) {
   return { name: download.suggestedFilename(), text: readFileSync(await download.path(), 'utf8') };
 }
 
-export async function pickBackup(page, text) {
+export function createFile(name, content) {
+  return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+}
+
+/** `file` is a path or the result of `createFile`. */
+export async function chooseFile(page, file, buttonName = 'Choose file') {
   const chooserEvent = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Import backup' }).click();
-  const chooser = await chooserEvent;
-  await chooser.setFiles({
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(text),
-  });
+  await page.getByRole('button', { name: buttonName }).click();
+  await (await chooserEvent).setFiles(file);
+}
+
+export function pickBackup(page, text) {
+  return chooseFile(page, createFile('backup.json', text), 'Import backup');
 }
 
 /** Starts importing `LARGE_BACKUP` and withholds its last batch until `window.resumeImport()`. */

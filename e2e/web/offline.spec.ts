@@ -1,5 +1,6 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { openTab } from '../support/controls';
 import { test as base, expect } from '../support/fixtures';
 import { serveDirectory } from '../support/staticServer';
 
@@ -26,7 +27,7 @@ test('any address opens offline after the first visit, with the stored data', as
   page,
   context,
 }) => {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('radio', { name: 'Dark' }).click();
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
   await page.close();

@@ -1,4 +1,5 @@
 import { installClock } from '../support/clock';
+import { openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test.use({ permissions: ['notifications'] });
@@ -11,7 +12,7 @@ test('a reminder appears as a browser notification that opens its Entry sheet', 
   await page.goto('/parameters/new');
   await page.getByLabel('Name', { exact: true }).fill('Weight');
   await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: 'Reminders' }).click();
   await expect(page.getByText('only while Daynotch is open')).toBeVisible();
   await page.getByRole('button', { name: 'Add a reminder' }).click();

@@ -22,7 +22,7 @@ test('the app asks for persistent storage', async ({ page }) => {
     navigator.storage.persist = async () => (window.isPersistenceRequested = true);
   });
   await page.goto('/');
-  expect(await page.evaluate(() => window.isPersistenceRequested)).toBe(true);
+  await expect.poll(() => page.evaluate(() => window.isPersistenceRequested)).toBe(true);
 });
 
 test.describe('without site storage', () => {

@@ -1,11 +1,10 @@
+import { createFirstParameter, openTab } from '../support/controls';
 import { downloadFile, pickBackup, startPausedImport } from '../support/files';
 import { expect, test } from '../support/fixtures';
 
 async function logFirstWeight(page) {
   await page.goto('/');
-  await page.getByRole('button', { name: 'Create your first parameter' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Weight');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await createFirstParameter(page, 'Weight');
   await page.getByRole('button', { name: 'Log Weight' }).click();
   await page.getByRole('textbox', { name: 'Value' }).fill('72.5');
   await page.keyboard.press('Enter');
@@ -22,7 +21,7 @@ test('a logged value is in the statistics after a reload', async ({ page }) => {
 
 test('a takeover during an import leaves the data as it was', async ({ page, context }) => {
   await logFirstWeight(page);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await startPausedImport(page);
 
   const secondPage = await context.newPage();
