@@ -5,6 +5,7 @@ import {
   PurchaseCancelledError,
 } from '../src/services/billing';
 import type { Clock } from '../src/services/device';
+import { createObservableState } from './observableState';
 
 const STORAGE_KEY = 'daynotch.dev.billing';
 
@@ -36,28 +37,22 @@ export interface StandInStorage {
 
 /** A `BillingService` with two fixed products. Without `storage` its state is kept in memory. */
 export function createBillingStandIn(clock: Clock, storage?: StandInStorage) {
-  const listeners = new Set<() => void>();
-  let state = INITIAL_STATE;
-
-  function applyChanges(changes: Partial<BillingStandInState>): void {
-    state = { ...state, ...changes };
-    listeners.forEach(listener => listener());
-  }
+  const { getState, setState, subscribe } = createObservableState(INITIAL_STATE);
 
   const initialLoad = Promise.resolve(storage?.getItem(STORAGE_KEY)).then(json =>
-    applyChanges(JSON.parse(json ?? '{}')),
+    setState(JSON.parse(json ?? '{}')),
   );
 
   async function updateState(changes: Partial<BillingStandInState>): Promise<void> {
     await initialLoad;
-    applyChanges(changes);
-    await storage?.setItem(STORAGE_KEY, JSON.stringify(state));
+    setState(changes);
+    await storage?.setItem(STORAGE_KEY, JSON.stringify(getState()));
   }
 
   /** Handles a request at once and delays its response, which can therefore arrive out of date. */
   async function handleRequest<Result>(createResponse: () => Promise<Result>): Promise<Result> {
     await initialLoad;
-    const { hasOutage, delayMs } = state;
+    const { hasOutage, delayMs } = getState();
     try {
       if (hasOutage) {
         throw new Error('The billing stand-in is unreachable: hasOutage is true');
@@ -71,14 +66,14 @@ export function createBillingStandIn(clock: Clock, storage?: StandInStorage) {
   }
 
   async function readStatus(): Promise<BillingStatus> {
-    return { active: state.isSubscribed, checkedAt: clock.getNowMs() };
+    return { active: getState().isSubscribed, checkedAt: clock.getNowMs() };
   }
 
   async function completePurchase(): Promise<BillingStatus> {
-    if (state.purchaseResult === 'cancel') {
+    if (getState().purchaseResult === 'cancel') {
       throw new PurchaseCancelledError();
     }
-    if (state.purchaseResult === 'failure') {
+    if (getState().purchaseResult === 'failure') {
       throw new Error('The billing stand-in refused the purchase: purchaseResult is "failure"');
     }
     await updateState({ isSubscribed: true });
@@ -95,10 +90,7 @@ export function createBillingStandIn(clock: Clock, storage?: StandInStorage) {
   return {
     service,
     updateState,
-    getState: () => state,
-    subscribe(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState,
+    subscribe,
   };
 }

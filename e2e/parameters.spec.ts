@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { saveValue } from './support/logging';
 
 test('acceptance 2: 72.46 logged for a new Weight parameter is stored as 72.5', async ({
   page,
@@ -11,8 +12,7 @@ test('acceptance 2: 72.46 logged for a new Weight parameter is stored as 72.5', 
   await page.getByRole('radio', { name: '1 decimal' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: 'Log Weight' }).click();
-  await page.getByRole('textbox', { name: 'Value' }).fill('72.46');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await saveValue(page, '72.46');
   await page.getByRole('button', { name: 'Weight 72.5 kg' }).click();
   await page.getByRole('button', { name: /^Today 14:3\d 72\.5 kg/ }).click();
   await expect(page.getByRole('textbox', { name: 'Value' })).toHaveValue('72.5');
@@ -80,4 +80,21 @@ test('a group can be moved without dragging', async ({ page, openApp }) => {
   await page.getByRole('button', { name: 'Move earlier' }).click();
   await page.getByRole('button', { name: 'Done' }).click();
   await expect(page.getByRole('button', { name: /^Edit/ })).toContainText(['Mind', 'Body']);
+});
+
+test('a starter asks before it replaces a typed name', async ({ page, openApp }) => {
+  await openApp({ path: '/parameters/new' });
+  await page.getByRole('textbox', { name: 'Name' }).fill('Tinnitus');
+  await page.getByRole('button', { name: 'Weight' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Tinnitus');
+});
+
+test('closing the group editor with a typed name asks first', async ({ page, openApp }) => {
+  await openApp({ path: '/groups' });
+  await page.getByRole('button', { name: 'New group' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Body');
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Body');
 });

@@ -1,10 +1,9 @@
 import { useSyncExternalStore } from 'react';
 import { refreshProStatus } from '../../src/actions/billing';
 import { Button } from '../../src/components/controls/Button';
-import { Field } from '../../src/components/controls/Field';
-import { SegmentedControl } from '../../src/components/controls/SegmentedControl';
-import { Toggle } from '../../src/components/controls/Toggle';
-import { ListRow, RowCard } from '../../src/components/ListRow';
+import { SegmentedField } from '../../src/components/controls/SegmentedControl';
+import { ToggleRow } from '../../src/components/controls/Toggle';
+import { RowCard } from '../../src/components/ListRow';
 import { Section } from '../../src/components/Section';
 import { MS_PER_DAY } from '../../src/domain/time';
 import type { DevTools } from '../devTools';
@@ -38,41 +37,31 @@ export function BillingSection({ devTools }: { devTools: DevTools }) {
   return (
     <Section title="Billing">
       <RowCard>
-        <ListRow
-          title="Subscribed"
+        <ToggleRow
+          label="Subscribed"
           subtitle="Turn off for a lapse"
-          trailing={
-            <Toggle label="Subscribed" isOn={state.isSubscribed} onChange={setSubscribed} />
-          }
+          isOn={state.isSubscribed}
+          onChange={setSubscribed}
         />
-        <ListRow
-          title="Outage"
+        <ToggleRow
+          label="Outage"
           subtitle="Every request to the store fails"
-          trailing={
-            <Toggle
-              label="Outage"
-              isOn={state.hasOutage}
-              onChange={hasOutage => updateState({ hasOutage })}
-            />
-          }
+          isOn={state.hasOutage}
+          onChange={hasOutage => updateState({ hasOutage })}
         />
       </RowCard>
-      <Field label="A purchase">
-        <SegmentedControl
-          label="A purchase"
-          options={PURCHASE_RESULTS}
-          value={state.purchaseResult}
-          onChange={purchaseResult => updateState({ purchaseResult })}
-        />
-      </Field>
-      <Field label="Response delay">
-        <SegmentedControl
-          label="Response delay"
-          options={DELAYS}
-          value={state.delayMs}
-          onChange={delayMs => updateState({ delayMs })}
-        />
-      </Field>
+      <SegmentedField
+        label="A purchase"
+        options={PURCHASE_RESULTS}
+        value={state.purchaseResult}
+        onChange={purchaseResult => updateState({ purchaseResult })}
+      />
+      <SegmentedField
+        label="Response delay"
+        options={DELAYS}
+        value={state.delayMs}
+        onChange={delayMs => updateState({ delayMs })}
+      />
       <Button
         label="Backdate the last check by 8 days"
         variant="secondary"

@@ -10,6 +10,7 @@ import type {
 } from '../../src/services/reminders';
 import { createTapRelay } from '../../src/services/tapRelay';
 import type { StandInStorage } from '../billingStandIn';
+import { createObservableState } from '../observableState';
 
 const STORAGE_KEY = 'daynotch.dev.notificationPermission';
 
@@ -22,43 +23,37 @@ interface ReminderStandInState {
 
 /** A `ReminderScheduler` that records its schedule in memory. Its permission prompt always allows. */
 export function createReminderStandIn(clock: Clock, storage?: StandInStorage) {
-  const listeners = new Set<() => void>();
   const { emitTap, subscribeToTaps } = createTapRelay();
   let answerHandler: AnswerHandler | null = null;
-  let state: ReminderStandInState = {
+  const { getState, setState, subscribe } = createObservableState<ReminderStandInState>({
     permission: 'undetermined',
     pending: [],
     shown: [],
     areSettingsOpen: false,
-  };
-
-  function updateState(changes: Partial<ReminderStandInState>): void {
-    state = { ...state, ...changes };
-    listeners.forEach(listener => listener());
-  }
+  });
 
   const initialLoad = Promise.resolve(storage?.getItem(STORAGE_KEY)).then(json =>
-    updateState(JSON.parse(json ?? '{}')),
+    setState(JSON.parse(json ?? '{}')),
   );
 
   async function setPermission(permission: NotificationPermissionState): Promise<void> {
     await initialLoad;
-    updateState({ permission, areSettingsOpen: false });
+    setState({ permission, areSettingsOpen: false });
     await storage?.setItem(STORAGE_KEY, JSON.stringify({ permission }));
   }
 
   function dismissNotification({ trigger }: PendingTrigger): void {
-    updateState({ shown: state.shown.filter(shown => shown.trigger.id !== trigger.id) });
+    setState({ shown: getState().shown.filter(shown => shown.trigger.id !== trigger.id) });
   }
 
   function showNotification(notification: PendingTrigger): void {
     dismissNotification(notification);
-    updateState({ shown: [...state.shown, notification] });
+    setState({ shown: [...getState().shown, notification] });
   }
 
   const timerSchedule = createTimerSchedule(clock, {
     onDue: showNotification,
-    onChange: pending => updateState({ pending }),
+    onChange: pending => setState({ pending }),
   });
 
   const scheduler: ReminderScheduler = {
@@ -66,11 +61,11 @@ export function createReminderStandIn(clock: Clock, storage?: StandInStorage) {
     subscribeToTaps,
     async cancelAll() {
       await timerSchedule.cancelExcept([]);
-      updateState({ shown: [] });
+      setState({ shown: [] });
     },
-    permissionState: () => initialLoad.then(() => state.permission),
+    permissionState: () => initialLoad.then(() => getState().permission),
     requestPermission: () => setPermission('granted'),
-    openSettings: async () => updateState({ areSettingsOpen: true }),
+    openSettings: async () => setState({ areSettingsOpen: true }),
     setAnswerHandler(handler) {
       answerHandler = handler;
     },
@@ -83,10 +78,7 @@ export function createReminderStandIn(clock: Clock, storage?: StandInStorage) {
     emitAnswer: async (parameterId: string, value: number) => answerHandler?.(parameterId, value),
     showNotification,
     dismissNotification,
-    getState: () => state,
-    subscribe(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState,
+    subscribe,
   };
 }

@@ -1,5 +1,6 @@
 import type { WidgetHost } from '../../src/services/widgets';
 import type { WidgetSnapshot } from '../../src/types';
+import { createObservableState } from '../observableState';
 
 export interface PlacedWidgetState {
   snapshot: WidgetSnapshot | null;
@@ -9,25 +10,22 @@ export interface PlacedWidgetState {
 
 /** Records the snapshot for the panel. On a phone it also forwards each call to `platformHost`. */
 export function createWidgetStandIn(platformHost?: WidgetHost) {
-  const listeners = new Set<() => void>();
-  let state: PlacedWidgetState = { snapshot: null, configId: null };
+  const { getState, setState, subscribe } = createObservableState<PlacedWidgetState>({
+    snapshot: null,
+    configId: null,
+  });
 
-  function updateState(changes: Partial<PlacedWidgetState>): void {
-    state = { ...state, ...changes };
-    listeners.forEach(listener => listener());
-  }
-
-  const selectSetup = async (configId: string) => updateState({ configId });
+  const selectSetup = async (configId: string) => setState({ configId });
 
   const host: WidgetHost = {
     ...(platformHost ?? { platform: 'android', requestPin: selectSetup }),
     async publish(snapshot) {
       // The native widgets see only what survives JSON.
-      updateState({ snapshot: JSON.parse(JSON.stringify(snapshot)) });
+      setState({ snapshot: JSON.parse(JSON.stringify(snapshot)) });
       await platformHost?.publish(snapshot);
     },
     async clear() {
-      updateState({ snapshot: null, configId: null });
+      setState({ snapshot: null, configId: null });
       await platformHost?.clear();
     },
   };
@@ -35,10 +33,7 @@ export function createWidgetStandIn(platformHost?: WidgetHost) {
   return {
     host,
     selectSetup,
-    getState: () => state,
-    subscribe(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState,
+    subscribe,
   };
 }

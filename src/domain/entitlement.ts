@@ -1,4 +1,4 @@
-import type { Parameter, PurchaseState } from '../types';
+import { type ChartType, type Parameter, type PurchaseState } from '../types';
 import { MS_PER_DAY } from './time';
 
 export const FREE_PARAMETER_LIMIT = 10;
@@ -42,4 +42,12 @@ export function isStaleResponse(
 export function countAvailableSlots(parameters: readonly Parameter[], isPro: boolean): number {
   const activeCount = parameters.filter(parameter => !parameter.archived).length;
   return isPro ? Infinity : Math.max(0, FREE_PARAMETER_LIMIT - activeCount);
+}
+
+export function isProChartType(chartType: ChartType): chartType is 'bar' | 'timeOfDay' {
+  return chartType === 'bar' || chartType === 'timeOfDay';
+}
+
+export function canUseChartType(chartType: ChartType, isPro: boolean): boolean {
+  return isPro || !isProChartType(chartType);
 }

@@ -4,6 +4,7 @@ import { useFormatter } from '../../context/formatter';
 import { useServices } from '../../context/services';
 import { usePalette } from '../../context/theme';
 import type { DatePickerProps, TimePickerProps } from '../../services/pickers';
+import { ListRow } from '../ListRow';
 import { ChipContent } from './Chip';
 
 interface DateChipProps extends Pick<DatePickerProps, 'day' | 'minDay' | 'maxDay' | 'onChange'> {
@@ -29,6 +30,10 @@ export function DateChip({ label, children, ...pickerProps }: DateChipProps) {
       {children ?? <ChipContent icon="calendar" label={value} />}
     </DatePicker>
   );
+}
+
+export function DateRow(chipProps: DateChipProps) {
+  return <ListRow title={chipProps.label} trailing={<DateChip {...chipProps} />} />;
 }
 
 interface TimeChipProps extends Pick<TimePickerProps, 'minuteOfDay' | 'onChange'> {

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../context/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
+import { Field } from './Field';
 import { Touchable } from './Touchable';
 
 // More segments need less padding to fit on one line at 320 points.
@@ -50,6 +51,18 @@ export function SegmentedControl<Value extends string | number>({
         );
       })}
     </View>
+  );
+}
+
+/** A `SegmentedControl` below its visible label. */
+export function SegmentedField<Value extends string | number>({
+  hint,
+  ...controlProps
+}: SegmentedControlProps<Value> & { hint?: string }) {
+  return (
+    <Field label={controlProps.label} hint={hint}>
+      <SegmentedControl {...controlProps} />
+    </Field>
   );
 }
 

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../../context/theme';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../theme';
+import { ListRow } from '../ListRow';
 import { Touchable } from './Touchable';
 
 interface ToggleProps {
@@ -23,6 +24,12 @@ export function Toggle({ label, isOn, onChange }: ToggleProps) {
         <View style={[styles.thumb, isOn && styles.onThumb]} />
       </View>
     </Touchable>
+  );
+}
+
+export function ToggleRow({ subtitle, ...toggleProps }: ToggleProps & { subtitle?: string }) {
+  return (
+    <ListRow title={toggleProps.label} subtitle={subtitle} trailing={<Toggle {...toggleProps} />} />
   );
 }
 

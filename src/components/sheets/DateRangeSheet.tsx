@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useCatalog } from '../../context/catalog';
 import type { DayRange } from '../../types';
 import { Button } from '../controls/Button';
-import { DateChip } from '../controls/DateTimeChips';
-import { ListRow, RowCard } from '../ListRow';
+import { DateRow } from '../controls/DateTimeChips';
+import { RowCard } from '../ListRow';
 import { Sheet } from './Sheet';
 
 interface DateRangeSheetProps {
@@ -33,28 +33,13 @@ export function DateRangeSheet({ initialRange, onApply, onClose }: DateRangeShee
       onClose={onClose}
     >
       <RowCard>
-        <ListRow
-          title={t('common.dateRange.from')}
-          trailing={
-            <DateChip
-              label={t('common.dateRange.from')}
-              day={fromDay}
-              maxDay={today}
-              onChange={setFromDay}
-            />
-          }
+        <DateRow
+          label={t('common.dateRange.from')}
+          day={fromDay}
+          maxDay={today}
+          onChange={setFromDay}
         />
-        <ListRow
-          title={t('common.dateRange.to')}
-          trailing={
-            <DateChip
-              label={t('common.dateRange.to')}
-              day={toDay}
-              maxDay={today}
-              onChange={setToDay}
-            />
-          }
-        />
+        <DateRow label={t('common.dateRange.to')} day={toDay} maxDay={today} onChange={setToDay} />
       </RowCard>
     </Sheet>
   );

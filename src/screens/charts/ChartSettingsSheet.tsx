@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { ColorPicker } from '../../components/controls/ColorPicker';
-import { Field } from '../../components/controls/Field';
-import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { SegmentedField } from '../../components/controls/SegmentedControl';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useCatalog } from '../../context/catalog';
 import {
@@ -28,17 +27,15 @@ export function ChartSettingsSheet({ config, onChange, onClose }: ChartSettingsS
       footer={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >
-      <Field label={t('compare.settings.legend')}>
-        <SegmentedControl
-          label={t('compare.settings.legend')}
-          options={LEGEND_POSITIONS.map(value => ({
-            value,
-            label: t(`compare.settings.legendPositions.${value}`),
-          }))}
-          value={resolveLegendPosition(config)}
-          onChange={legendPosition => onChange({ ...config, legendPosition })}
-        />
-      </Field>
+      <SegmentedField
+        label={t('compare.settings.legend')}
+        options={LEGEND_POSITIONS.map(value => ({
+          value,
+          label: t(`compare.settings.legendPositions.${value}`),
+        }))}
+        value={resolveLegendPosition(config)}
+        onChange={legendPosition => onChange({ ...config, legendPosition })}
+      />
       {listChartParameters(config, parameters).map(({ id, name, color }) => (
         <ColorPicker
           key={id}

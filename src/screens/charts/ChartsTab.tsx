@@ -13,9 +13,9 @@ import {
   DEFAULT_CHART_CONFIG,
   MAX_CHART_PARAMETERS,
 } from '../../domain/chartConfig';
+import { canUseChartType } from '../../domain/entitlement';
 import { SPACE } from '../../theme';
 import type { ChartPreset } from '../../types';
-import { isProChartType } from '../shared/ChartTypeChips';
 import { AnalysisLinks } from './AnalysisLinks';
 import { ChartEditor } from './ChartEditor';
 import { ChartSettingsSheet } from './ChartSettingsSheet';
@@ -36,7 +36,7 @@ export function ChartsTab() {
   const presetId = stateQuery.data?.presetId ?? null;
   const config = useMemo<ChartConfig>(
     () =>
-      isPro || !isProChartType(storedConfig.chartType)
+      canUseChartType(storedConfig.chartType, isPro)
         ? storedConfig
         : { ...storedConfig, chartType: 'line' },
     [isPro, storedConfig],

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Comparison } from '../../actions/comparison';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ColorDot } from '../../components/ColorDot';
 import { Touchable } from '../../components/controls/Touchable';
+import { DotLabel } from '../../components/DotLabel';
 import { ValueText } from '../../components/ValueText';
 import { useFormatter } from '../../context/formatter';
 import { getNumericAggregation, mergeSummaries } from '../../domain/aggregation';
@@ -32,12 +31,9 @@ export function RangeSummaries({ comparison: { datasets, range } }: { comparison
               })
             }
           >
-            <View style={styles.labelRow}>
-              <ColorDot color={parameter.color} />
-              <AppText variant="caption" tone="quiet" style={styles.label}>
-                {joinCaption(parameter.name, formatAggregationName(parameter, aggregation))}
-              </AppText>
-            </View>
+            <DotLabel color={parameter.color} variant="caption">
+              {joinCaption(parameter.name, formatAggregationName(parameter, aggregation))}
+            </DotLabel>
             <ValueText
               value={formatSummary(parameter, mergeSummaries(days), aggregation)}
               variant="heading"
@@ -52,6 +48,4 @@ export function RangeSummaries({ comparison: { datasets, range } }: { comparison
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.sm },
   summary: { minWidth: '50%', maxWidth: '100%', padding: SPACE.sm },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  label: { flexShrink: 1 },
 });

@@ -10,8 +10,8 @@ import { SheetPortal } from '../../components/sheets/SheetPortal';
 import { useCatalog } from '../../context/catalog';
 import { useLiveQuery } from '../../context/useLiveQuery';
 import { type ChartConfig, listChartParameters } from '../../domain/chartConfig';
+import { canUseChartType } from '../../domain/entitlement';
 import type { ChartPreset } from '../../types';
-import { isProChartType } from '../shared/ChartTypeChips';
 import { PresetCard } from './PresetCard';
 import { SavePresetSheet } from './SavePresetSheet';
 
@@ -31,7 +31,7 @@ export function SavedCharts({ config, openPresetId, onOpen, onSaved }: SavedChar
   const query = useLiveQuery(loadChartPresets);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
-  const presets = (query.data ?? []).filter(({ chartType }) => isPro || !isProChartType(chartType));
+  const presets = (query.data ?? []).filter(({ chartType }) => canUseChartType(chartType, isPro));
   const visiblePresets = isExpanded ? presets : presets.slice(0, COLLAPSED_CARD_COUNT);
   const canSave = listChartParameters(config, parameters).length > 0;
   if (!canSave && presets.length === 0) {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, type TextVariant } from '../../components/AppText';
-import { ColorDot } from '../../components/ColorDot';
+import type { TextVariant } from '../../components/AppText';
+import { DotLabel } from '../../components/DotLabel';
 import { ValueText } from '../../components/ValueText';
 import type { FormattedValue } from '../../i18n/valueFormat';
 import { SPACE, TEXT_STYLES } from '../../theme';
@@ -23,10 +23,14 @@ interface CardNameProps {
 export function CardName({ parameter, numberOfLines }: CardNameProps) {
   return (
     <View style={styles.nameRow}>
-      <ColorDot color={parameter.color} />
-      <AppText variant="overline" tone="normal" numberOfLines={numberOfLines} style={styles.name}>
+      <DotLabel
+        color={parameter.color}
+        tone="normal"
+        numberOfLines={numberOfLines}
+        style={styles.name}
+      >
         {parameter.name}
-      </AppText>
+      </DotLabel>
     </View>
   );
 }
@@ -45,7 +49,7 @@ export function CardValue({ value, numberOfLines }: CardValueProps) {
 }
 
 const styles = StyleSheet.create({
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 22, marginRight: 26 },
-  name: { flex: 1, letterSpacing: 0.7 },
+  nameRow: { justifyContent: 'center', minHeight: 22, marginRight: 26 },
+  name: { letterSpacing: 0.7 },
   value: { justifyContent: 'center', minHeight: TEXT_STYLES.value.lineHeight, marginTop: SPACE.xs },
 });

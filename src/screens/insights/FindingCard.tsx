@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ColorDot } from '../../components/ColorDot';
+import { DotLabel } from '../../components/DotLabel';
 import { ValueText } from '../../components/ValueText';
 import { useFormatter } from '../../context/formatter';
 import { createThemedStyles } from '../../context/theme';
@@ -73,12 +73,9 @@ export const FindingCard = memo(function FindingWithEvidence({
   return (
     <Card role="article" glowColor={color} style={styles.card}>
       <View style={styles.introduction}>
-        <View style={styles.source}>
-          <ColorDot color={color} />
-          <AppText variant="overline" tone="quiet" style={styles.sourceText}>
-            {joinCaption(name, t(`insights.lags.${getLagKey(finding)}`))}
-          </AppText>
-        </View>
+        <DotLabel color={color}>
+          {joinCaption(name, t(`insights.lags.${getLagKey(finding)}`))}
+        </DotLabel>
         <AppText role="heading" aria-level={3} variant="heading">
           {formatHeadline(finding, outcome)}
         </AppText>
@@ -107,8 +104,6 @@ export const FindingCard = memo(function FindingWithEvidence({
 const useStyles = createThemedStyles(palette => ({
   card: { flexGrow: 1, gap: SPACE.md },
   introduction: { flexGrow: 1, gap: SPACE.xs },
-  source: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  sourceText: { flexShrink: 1 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,14 +9,14 @@ import { QueryView } from '../../components/QueryView';
 import { useCatalog } from '../../context/catalog';
 import { useLiveQuery } from '../../context/useLiveQuery';
 import type { ChartBucket } from '../../domain/chartBuckets';
+import { canUseChartType } from '../../domain/entitlement';
 import { TYPE_CAPABILITIES } from '../../domain/parameterTypes';
 import type { SelectablePeriod } from '../../domain/periodSelection';
 import type { SqlExecutor } from '../../services/sql';
 import { SPACE } from '../../theme';
 import type { ChartType, Parameter } from '../../types';
-import { isProChartType } from '../shared/ChartTypeChips';
-import { GoalPanel } from '../shared/GoalPanel';
 import { ChartCard } from './ChartCard';
+import { GoalPanel } from './GoalPanel';
 import { Headline } from './Headline';
 import { ParameterLinks } from './ParameterLinks';
 import { PeriodSwitcher } from './PeriodSwitcher';
@@ -39,8 +39,8 @@ export function PeriodAnalysis({ parameter, periodControls }: PeriodAnalysisProp
     Partial<Record<SelectablePeriod, ChartBucket>>
   >({});
 
-  const allowedChartTypes = TYPE_CAPABILITIES[parameter.type].chartTypes.filter(
-    type => catalog.isPro || !isProChartType(type),
+  const allowedChartTypes = TYPE_CAPABILITIES[parameter.type].chartTypes.filter(type =>
+    canUseChartType(type, catalog.isPro),
   );
   const chartType =
     allowedChartTypes.find(type => type === chosenChartType) ?? allowedChartTypes[0];

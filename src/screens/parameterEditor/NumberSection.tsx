@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Field } from '../../components/controls/Field';
 import { NumberField } from '../../components/controls/NumberField';
-import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { SegmentedField } from '../../components/controls/SegmentedControl';
 import { TextField } from '../../components/controls/TextField';
 import { Section } from '../../components/Section';
 import type { Submission } from '../../context/useSubmission';
@@ -41,18 +40,16 @@ export function NumberSection({ values, hasEntries, getError, onChange }: Number
               error={getError('unit')}
               onChangeText={unit => onChange({ unit })}
             />
-            <Field label={t('editor.decimals')}>
-              <SegmentedControl
-                label={t('editor.decimals')}
-                options={DECIMAL_COUNTS.map(count => ({
-                  value: count,
-                  label: String(count),
-                  accessibilityLabel: t('editor.decimalsOption', { count }),
-                }))}
-                value={values.decimals}
-                onChange={decimals => onChange({ decimals })}
-              />
-            </Field>
+            <SegmentedField
+              label={t('editor.decimals')}
+              options={DECIMAL_COUNTS.map(count => ({
+                value: count,
+                label: String(count),
+                accessibilityLabel: t('editor.decimalsOption', { count }),
+              }))}
+              value={values.decimals}
+              onChange={decimals => onChange({ decimals })}
+            />
           </>
         )}
         <View style={styles.bounds}>

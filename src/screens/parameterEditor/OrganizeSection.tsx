@@ -6,6 +6,7 @@ import { Field } from '../../components/controls/Field';
 import { Section } from '../../components/Section';
 import { SheetPortal } from '../../components/sheets/SheetPortal';
 import { useCatalog } from '../../context/catalog';
+import { toggleItem } from '../../domain/lists';
 import { CategorySheet } from '../shared/CategorySheet';
 import { FormCard } from './FormCard';
 import type { FormSectionProps } from './formValues';
@@ -16,9 +17,7 @@ export function OrganizeSection({ values: { groupId, tagIds }, onChange }: FormS
   const [newKind, setNewKind] = useState<CategoryKind | null>(null);
 
   function toggleTag(tagId: string): void {
-    onChange({
-      tagIds: tagIds.includes(tagId) ? tagIds.filter(id => id !== tagId) : [...tagIds, tagId],
-    });
+    onChange({ tagIds: toggleItem(tagIds, tagId) });
   }
 
   return (

@@ -4,7 +4,7 @@ import type { ActionContext } from '../../actions/actionContext';
 import { createParameter, type ParameterInput } from '../../actions/parameters';
 import { ChipGroup } from '../../components/controls/Chip';
 import { Section } from '../../components/Section';
-import { DiscardGuard } from '../../components/sheets/DiscardGuard';
+import { DiscardDialog, DiscardGuard } from '../../components/sheets/DiscardGuard';
 import { SheetPortal } from '../../components/sheets/SheetPortal';
 import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
@@ -16,7 +16,12 @@ import { getPresetColor } from '../../domain/colors';
 import { createParameterDraft } from '../../domain/parameterDraft';
 import type { RouteProps } from '../routes';
 import { StarterChips } from '../shared/StarterChips';
-import { createStarterDraft, STARTER_IDS, type StarterId } from '../shared/starters';
+import {
+  createStarterDraft,
+  type SingleStarterId,
+  STARTER_IDS,
+  type StarterId,
+} from '../shared/starters';
 import { BloodPressureSheet } from './BloodPressureSheet';
 import { createFormValues } from './formValues';
 import { ParameterForm } from './ParameterForm';
@@ -34,6 +39,7 @@ export function ParameterCreatePage({ route }: RouteProps<'ParameterCreate'>) {
   const [isGroupStarterOpen, setIsGroupStarterOpen] = useState(
     initialStarterId === 'bloodPressure',
   );
+  const [unconfirmedStarterId, setUnconfirmedStarterId] = useState<SingleStarterId | null>(null);
   const form = useParameterForm(() => {
     const draft =
       initialStarterId && initialStarterId !== 'bloodPressure'
@@ -46,15 +52,22 @@ export function ParameterCreatePage({ route }: RouteProps<'ParameterCreate'>) {
   const checkFreeLimit = useEffectEvent(() => requireParameterSlots(1, () => {}));
   useEffect(() => checkFreeLimit(), []);
 
-  function applyStarter(starterId: StarterId): void {
-    if (starterId === 'bloodPressure') {
-      setIsGroupStarterOpen(true);
-      return;
-    }
+  function applyStarter(starterId: SingleStarterId): void {
     const { groupId, tagIds } = form.values;
     form.resetValues(
       createFormValues({ ...createStarterDraft(starterId, t), groupId }, formatter, tagIds),
     );
+    setUnconfirmedStarterId(null);
+  }
+
+  function selectStarter(starterId: StarterId): void {
+    if (starterId === 'bloodPressure') {
+      setIsGroupStarterOpen(true);
+    } else if (form.hasUnsavedChanges) {
+      setUnconfirmedStarterId(starterId);
+    } else {
+      applyStarter(starterId);
+    }
   }
 
   async function saveParameter(context: ActionContext, input: ParameterInput): Promise<void> {
@@ -65,7 +78,7 @@ export function ParameterCreatePage({ route }: RouteProps<'ParameterCreate'>) {
   const starters = (
     <Section title={t('editor.starters.title')}>
       <ChipGroup isScrollable={!isWide} label={t('editor.starters.title')}>
-        <StarterChips selectedName={form.values.name} onSelect={applyStarter} />
+        <StarterChips selectedName={form.values.name} onSelect={selectStarter} />
       </ChipGroup>
     </Section>
   );
@@ -77,6 +90,12 @@ export function ParameterCreatePage({ route }: RouteProps<'ParameterCreate'>) {
       onSave={() => requireParameterSlots(1, () => form.submitValues(saveParameter))}
     >
       <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges && !isGroupStarterOpen} />
+      {unconfirmedStarterId && (
+        <DiscardDialog
+          onDiscard={() => applyStarter(unconfirmedStarterId)}
+          onClose={() => setUnconfirmedStarterId(null)}
+        />
+      )}
       {isGroupStarterOpen && (
         <SheetPortal>
           <BloodPressureSheet onCreated={goBack} onClose={() => setIsGroupStarterOpen(false)} />

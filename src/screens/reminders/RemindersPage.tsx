@@ -18,7 +18,8 @@ import { useOpenNewParameter } from '../shared/useOpenNewParameter';
 import { ReminderBanners } from './ReminderBanners';
 import { ReminderCard } from './ReminderCard';
 import { ReminderEditorSheet } from './ReminderEditorSheet';
-import { useCurrentMinuteMs, useReminderOverview } from './useReminderOverview';
+import { useCurrentMinuteMs } from './useCurrentMinuteMs';
+import { useReminderOverview } from './useReminderOverview';
 
 function createDraft({ id }: Parameter): ReminderDraft {
   return { parameterId: id, groupId: null, time: '08:00', weekdays: [...WEEKDAYS], enabled: true };

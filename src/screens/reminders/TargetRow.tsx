@@ -15,13 +15,15 @@ interface TargetRowProps {
 /** Chooses an active parameter, or a group that has one. */
 export function TargetRow({ target, onChange }: TargetRowProps) {
   const { t } = useTranslation();
-  const { activeParameters, groups } = useCatalog();
-  const parameterChoices = activeParameters.map(({ id, name, color }) => ({
-    label: name,
-    dotColor: color,
-    parameterId: id,
-    groupId: null,
-  }));
+  const { parameters, activeParameters, groups } = useCatalog();
+  const parameterChoices = parameters
+    .filter(({ id, archived }) => id === target.parameterId || !archived)
+    .map(({ id, name, color }) => ({
+      label: name,
+      dotColor: color,
+      parameterId: id,
+      groupId: null,
+    }));
   const groupChoices = groups
     .map(({ id, name, color }) => ({
       label: name,

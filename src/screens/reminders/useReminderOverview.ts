@@ -1,9 +1,8 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { loadReminderPlan } from '../../actions/reminders/syncReminders';
 import { useServices } from '../../context/services';
 import { useLiveQuery } from '../../context/useLiveQuery';
 import type { PlannedReminder } from '../../domain/reminderPlan';
-import { MS_PER_MINUTE } from '../../domain/time';
 import type { NotificationPermissionState } from '../../services/reminders';
 import type { SqlExecutor } from '../../services/sql';
 
@@ -26,19 +25,4 @@ export function useReminderOverview() {
       [scheduler],
     ),
   );
-}
-
-/** The start of the current minute. */
-export function useCurrentMinuteMs(): number {
-  const { clock } = useServices();
-  const getMinuteMs = useCallback(
-    () => Math.floor(clock.getNowMs() / MS_PER_MINUTE) * MS_PER_MINUTE,
-    [clock],
-  );
-  const [minuteMs, setMinuteMs] = useState(getMinuteMs);
-  useEffect(() => {
-    const interval = setInterval(() => setMinuteMs(getMinuteMs()), 1000);
-    return () => clearInterval(interval);
-  }, [getMinuteMs]);
-  return minuteMs;
 }

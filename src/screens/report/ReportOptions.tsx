@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReportSelection } from '../../actions/report';
 import { Chip, ChipGroup } from '../../components/controls/Chip';
-import { Toggle } from '../../components/controls/Toggle';
+import { ToggleRow } from '../../components/controls/Toggle';
 import { ListRow, RowCard } from '../../components/ListRow';
 import { SheetPortal } from '../../components/sheets/SheetPortal';
 import { useCatalog } from '../../context/catalog';
@@ -57,15 +57,10 @@ export function ReportOptions({ selection, range, onChange }: ReportOptionsProps
           }
           onPress={() => setIsPickerOpen(true)}
         />
-        <ListRow
-          title={t('report.includeNotes')}
-          trailing={
-            <Toggle
-              label={t('report.includeNotes')}
-              isOn={selection.includesNotes}
-              onChange={includesNotes => onChange({ includesNotes })}
-            />
-          }
+        <ToggleRow
+          label={t('report.includeNotes')}
+          isOn={selection.includesNotes}
+          onChange={includesNotes => onChange({ includesNotes })}
         />
       </RowCard>
       <RangeControl choice={selection} range={range} onChange={onChange} />

@@ -2,11 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '../../components/controls/Chip';
 import { useCatalog } from '../../context/catalog';
 import { useProGate } from '../../context/proGate';
+import { canUseChartType, isProChartType } from '../../domain/entitlement';
 import type { ChartType } from '../../types';
-
-export function isProChartType(chartType: ChartType): chartType is 'bar' | 'timeOfDay' {
-  return chartType === 'bar' || chartType === 'timeOfDay';
-}
 
 interface ChartTypeChipsProps {
   chartTypes: readonly ChartType[];
@@ -28,7 +25,7 @@ export function ChartTypeChips({ chartTypes, value, isScrollable, onChange }: Ch
           role="radio"
           label={t(`chart.types.${chartType}`)}
           isSelected={chartType === value}
-          isLocked={!isPro && isProChartType(chartType)}
+          isLocked={!canUseChartType(chartType, isPro)}
           onPress={() =>
             isProChartType(chartType)
               ? requirePro(chartType, () => onChange(chartType))

@@ -7,6 +7,7 @@ import { SearchField } from '../../components/controls/TextField';
 import { ErrorText } from '../../components/ErrorText';
 import { OptionRow } from '../../components/sheets/OptionSheet';
 import { Sheet } from '../../components/sheets/Sheet';
+import { toggleItem } from '../../domain/lists';
 import { getNameKey } from '../../domain/text';
 import type { Parameter } from '../../types';
 
@@ -38,9 +39,7 @@ export function ParameterPickerSheet({
   );
 
   function toggleParameter(parameterId: string): void {
-    const newIds = selectedIds.includes(parameterId)
-      ? selectedIds.filter(id => id !== parameterId)
-      : [...selectedIds, parameterId];
+    const newIds = toggleItem(selectedIds, parameterId);
     setIsRefused(newIds.length > maxCount);
     if (newIds.length <= maxCount) {
       onChange(newIds);

@@ -22,7 +22,7 @@ export type StarterId = keyof typeof STARTER_COLORS;
 export const STARTER_IDS = Object.keys(STARTER_COLORS) as StarterId[];
 
 /** Blood pressure is a group of parameters and has no single draft. */
-type SingleStarterId = Exclude<StarterId, 'bloodPressure'>;
+export type SingleStarterId = Exclude<StarterId, 'bloodPressure'>;
 
 const WHOLE_TOTAL = { decimals: 0, min: 0, aggregation: 'sum' } as const;
 

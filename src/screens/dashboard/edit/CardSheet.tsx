@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { loadCardPreview, type StoredCardContent } from '../../../actions/dashboard';
 import { saveCard } from '../../../actions/dashboardCards';
 import { Card } from '../../../components/Card';
-import { Field } from '../../../components/controls/Field';
-import { SegmentedControl } from '../../../components/controls/SegmentedControl';
+import { SegmentedField } from '../../../components/controls/SegmentedControl';
 import { SelectRow } from '../../../components/controls/SelectRow';
 import { RowCard } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
@@ -89,25 +88,22 @@ export function CardSheet({ card, onClose }: CardSheetProps) {
           onChange={selectParameter}
         />
       </RowCard>
-      <Field label={t('dashboard.edit.kind')}>
-        <SegmentedControl
-          label={t('dashboard.edit.kind')}
-          options={listCardKinds(parameter).map(value => ({
-            value,
-            label: t(`dashboard.edit.kinds.${value}`),
-          }))}
-          value={kind}
-          onChange={value => setSelectedKind(value)}
-        />
-      </Field>
-      <Field label={t('dashboard.edit.period')} hint={t(`dashboard.edit.comparisonHint.${period}`)}>
-        <SegmentedControl
-          label={t('dashboard.edit.period')}
-          options={PERIODS.map(value => ({ value, label: t(`dashboard.edit.periods.${value}`) }))}
-          value={period}
-          onChange={value => setPeriod(value)}
-        />
-      </Field>
+      <SegmentedField
+        label={t('dashboard.edit.kind')}
+        options={listCardKinds(parameter).map(value => ({
+          value,
+          label: t(`dashboard.edit.kinds.${value}`),
+        }))}
+        value={kind}
+        onChange={value => setSelectedKind(value)}
+      />
+      <SegmentedField
+        label={t('dashboard.edit.period')}
+        hint={t(`dashboard.edit.comparisonHint.${period}`)}
+        options={PERIODS.map(value => ({ value, label: t(`dashboard.edit.periods.${value}`) }))}
+        value={period}
+        onChange={value => setPeriod(value)}
+      />
     </EditorSheet>
   );
 }

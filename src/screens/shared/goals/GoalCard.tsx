@@ -3,8 +3,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { GoalHistory } from '../../../actions/goalProgress';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { ColorDot } from '../../../components/ColorDot';
 import { Touchable } from '../../../components/controls/Touchable';
+import { DotLabel } from '../../../components/DotLabel';
 import { Icon } from '../../../components/icons/Icon';
 import { IconBadge } from '../../../components/icons/IconBadge';
 import { useCatalog } from '../../../context/catalog';
@@ -54,12 +54,7 @@ export function GoalCard({ history, style, onEdit }: GoalCardProps) {
           <IconBadge name={STATUS_ICONS[status]} size={44} tone="quiet" />
         )}
         <View style={styles.text}>
-          <View style={styles.name}>
-            <ColorDot color={parameter.color} />
-            <AppText variant="overline" tone="quiet" style={styles.nameText}>
-              {parameter.name}
-            </AppText>
-          </View>
+          <DotLabel color={parameter.color}>{parameter.name}</DotLabel>
           <AppText variant="subheading">{formatter.formatGoalRule(goal, parameter)}</AppText>
           <AppText variant="caption" tone="quiet">
             {caption}
@@ -81,6 +76,4 @@ const styles = StyleSheet.create({
   card: { gap: SPACE.lg },
   summary: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   text: { flex: 1, gap: 2 },
-  name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  nameText: { flexShrink: 1 },
 });

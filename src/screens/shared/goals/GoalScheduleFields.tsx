@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/controls/Button';
 import { Chip } from '../../../components/controls/Chip';
-import { DateChip } from '../../../components/controls/DateTimeChips';
-import { Toggle } from '../../../components/controls/Toggle';
+import { DateChip, DateRow } from '../../../components/controls/DateTimeChips';
+import { ToggleRow } from '../../../components/controls/Toggle';
 import { ListRow, RowCard } from '../../../components/ListRow';
 import { useCatalog } from '../../../context/catalog';
 import { addPeriods } from '../../../domain/periods';
@@ -18,13 +18,6 @@ interface GoalScheduleFieldsProps {
 export function GoalScheduleFields({ form, canPause, onChange }: GoalScheduleFieldsProps) {
   const { t } = useTranslation();
   const { today } = useCatalog();
-  const startControl = (
-    <DateChip
-      label={t('goals.editor.start')}
-      day={form.startDay}
-      onChange={startDay => onChange({ startDay })}
-    />
-  );
   const endControl =
     form.endDay === null ? (
       <Chip
@@ -49,18 +42,22 @@ export function GoalScheduleFields({ form, canPause, onChange }: GoalScheduleFie
         />
       </View>
     );
-  const pauseControl = (
-    <Toggle
-      label={t('goals.editor.paused')}
-      isOn={!form.active}
-      onChange={isPaused => onChange({ active: !isPaused })}
-    />
-  );
+
   return (
     <RowCard>
-      <ListRow title={t('goals.editor.start')} trailing={startControl} />
+      <DateRow
+        label={t('goals.editor.start')}
+        day={form.startDay}
+        onChange={startDay => onChange({ startDay })}
+      />
       <ListRow title={t('goals.editor.end')} trailing={endControl} />
-      {canPause && <ListRow title={t('goals.editor.paused')} trailing={pauseControl} />}
+      {canPause && (
+        <ToggleRow
+          label={t('goals.editor.paused')}
+          isOn={!form.active}
+          onChange={isPaused => onChange({ active: !isPaused })}
+        />
+      )}
     </RowCard>
   );
 }

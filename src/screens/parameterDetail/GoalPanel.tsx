@@ -19,10 +19,10 @@ import { joinCaption, joinValue } from '../../i18n/valueFormat';
 import type { SqlExecutor } from '../../services/sql';
 import { SPACE } from '../../theme';
 import type { Parameter } from '../../types';
-import { GoalCard } from './goals/GoalCard';
-import { GoalEditorSheet, type GoalEditorSubject } from './goals/GoalEditorSheet';
-import { RecentPeriods } from './goals/RecentPeriods';
-import { useOutcomeColor } from './goals/useOutcomeColor';
+import { GoalCard } from '../shared/goals/GoalCard';
+import { GoalEditorSheet, type GoalEditorSubject } from '../shared/goals/GoalEditorSheet';
+import { RecentPeriods } from '../shared/goals/RecentPeriods';
+import { useOutcomeColor } from '../shared/goals/useOutcomeColor';
 
 interface RunningGoalCardProps {
   history: GoalHistory;
