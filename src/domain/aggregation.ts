@@ -79,6 +79,10 @@ export function getAggregate(summary: Summary | null, aggregation: Aggregation):
   }
 }
 
+export function isTotalAggregation(aggregation: Aggregation): boolean {
+  return aggregation === 'sum' || aggregation === 'count';
+}
+
 /** The aggregation to plot or compare: choice and text values can only be counted. */
 export function getNumericAggregation(parameter: Parameter): Aggregation {
   return TYPE_CAPABILITIES[parameter.type].isNumeric ? parameter.aggregation : 'count';

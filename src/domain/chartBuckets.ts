@@ -1,5 +1,5 @@
 import type { DayNumber, DayRange, Entry, Parameter, Period } from '../types';
-import { getNumericAggregation } from './aggregation';
+import { getNumericAggregation, isTotalAggregation } from './aggregation';
 import { TYPE_CAPABILITIES } from './parameterTypes';
 import { countDays } from './periods';
 import { getDefaultBucket, getMidpoint, type SeriesPoint } from './series';
@@ -50,7 +50,7 @@ export function getParameterBucket(parameter: Parameter, range: DayRange): Chart
   if (countDays(range) === 1 && TYPE_CAPABILITIES[parameter.type].isNumeric) {
     return 'entry';
   }
-  const isTotal = ['sum', 'count'].includes(getNumericAggregation(parameter));
+  const isTotal = isTotalAggregation(getNumericAggregation(parameter));
   return isTotal && countDays(range) >= MIN_MONTHLY_TOTAL_DAYS ? 'month' : getDefaultBucket(range);
 }
 

@@ -1,5 +1,4 @@
 import {
-  type Aggregation,
   CARD_KINDS,
   type CardKind,
   type DashboardCard,
@@ -9,7 +8,7 @@ import {
   type Period,
   type Weekday,
 } from '../types';
-import { getNumericAggregation } from './aggregation';
+import { getNumericAggregation, isTotalAggregation } from './aggregation';
 import { TYPE_CAPABILITIES } from './parameterTypes';
 import { getPeriodRange, getTrailingRange } from './periods';
 
@@ -25,10 +24,6 @@ export interface MiniChartPlan {
   isTrailing: boolean;
 }
 
-function isTotal(aggregation: Aggregation): boolean {
-  return aggregation === 'sum' || aggregation === 'count';
-}
-
 /** The card that a new parameter gets. */
 export function getDefaultCard({
   type,
@@ -37,7 +32,7 @@ export function getDefaultCard({
   if (type !== 'number' && type !== 'rating') {
     return { kind: 'latest', period: type === 'boolean' ? 'day' : 'week' };
   }
-  return isTotal(aggregation)
+  return isTotalAggregation(aggregation)
     ? { kind: 'aggregate', period: 'day' }
     : { kind: 'miniChart', period: 'week' };
 }
@@ -61,7 +56,7 @@ export function planMiniChart(
   period: Period,
   { today, weekStart, isPro }: { today: DayNumber; weekStart: Weekday; isPro: boolean },
 ): MiniChartPlan {
-  const mark = isPro && isTotal(getNumericAggregation(parameter)) ? 'bar' : 'line';
+  const mark = isPro && isTotalAggregation(getNumericAggregation(parameter)) ? 'bar' : 'line';
   return mark === 'bar' && period !== 'day'
     ? { mark, range: getPeriodRange(today, period, weekStart), isTrailing: false }
     : { mark, range: getTrailingRange(today, TRAILING_DAY_COUNTS[period]), isTrailing: true };

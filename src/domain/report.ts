@@ -1,6 +1,7 @@
 import { groups, sort, sum } from 'd3-array';
 import type { Fraction } from 'fraction.js';
 import type { DaySummary, Entry, Parameter } from '../types';
+import { isTotalAggregation } from './aggregation';
 import { unscaleToFraction } from './decimal';
 import type { HourTotal } from './series';
 import { getModulo, MS_PER_MINUTE } from './time';
@@ -23,7 +24,7 @@ export type Moment = [Entry, ...Entry[]];
 
 /** True where each entry is a reading in its own right and not a part of a total. */
 export function isMeasurement({ type, aggregation }: Parameter): boolean {
-  return ['number', 'rating'].includes(type) && !['sum', 'count'].includes(aggregation);
+  return ['number', 'rating'].includes(type) && !isTotalAggregation(aggregation);
 }
 
 export function hasRepeatedReadings(parameter: Parameter, days: readonly DaySummary[]): boolean {

@@ -1,11 +1,13 @@
-import { group, pairs, range as listIntegers, sort } from 'd3-array';
+import { extent, group, pairs, range as listIntegers, sort } from 'd3-array';
 import type { DayNumber, DaySummary, Parameter } from '../../types';
-import { getAggregate } from '../aggregation';
+import { getAggregate, isTotalAggregation } from '../aggregation';
 import type { DailyValueCount } from '../distribution';
 import { TYPE_CAPABILITIES } from '../parameterTypes';
 
 /** After a longer gap without any entry, the days in the gap stay unknown. */
 const MAX_FILLED_GAP_DAYS = 14;
+/** A scale that is logged on a larger share of days is a daily habit, whose gaps are lapses. */
+const MAX_EPISODIC_DAY_SHARE = 0.5;
 
 /** Parallel arrays in ascending order of day. A day that is absent is unknown. */
 interface DailySeries {
@@ -48,15 +50,24 @@ function isBinaryType({ type }: Parameter): boolean {
   return type === 'boolean' || type === 'choice';
 }
 
-/** Whether an unlogged day can mean "no" or 0. It cannot for a level such as weight. */
-export function canFillWithZeros(parameter: Parameter): boolean {
-  const isTotal = parameter.type === 'number' && ['sum', 'count'].includes(parameter.aggregation);
-  return isBinaryType(parameter) || isTotal;
+/** A bounded scale such as pain from 0 to 10. Readings such as blood pressure have a unit. */
+function isScaleFromZero({ min, max, unit, duration }: Parameter): boolean {
+  return min === 0 && max !== null && unit === null && !duration;
 }
 
-/** True where no entry says "no", so that unlogged days are the only days to compare with. */
-function isFilledByDefault({ parameter, values }: ParameterHistory): boolean {
-  return isBinaryType(parameter) && !values.includes(0);
+/** Whether an unlogged day can mean "no" or 0. It cannot for a level such as weight. */
+export function canFillWithZeros(parameter: Parameter): boolean {
+  const isTotal = parameter.type === 'number' && isTotalAggregation(parameter.aggregation);
+  const isSeverity = parameter.type === 'rating' || isScaleFromZero(parameter);
+  return isBinaryType(parameter) || isTotal || isSeverity;
+}
+
+/** True where no entry says "no" or 0, so that unlogged days are the only days to compare with. */
+function isFilledByDefault({ parameter, days, values }: ParameterHistory): boolean {
+  const [firstDay = 0, lastDay = 0] = extent(days);
+  const isEpisodic =
+    isScaleFromZero(parameter) && days.length <= (lastDay - firstDay) * MAX_EPISODIC_DAY_SHARE;
+  return (isBinaryType(parameter) || isEpisodic) && !values.includes(0);
 }
 
 /** The parameters whose unlogged days count as "no" or 0; `overrides` are the user's choices. */

@@ -93,6 +93,23 @@ test('unlogged days stay unknown by default once a "no" was logged', async () =>
   expect(factors[0].days).toHaveLength(23);
 });
 
+describe('a scale from 0', () => {
+  const scale = { name: 'Migraine', min: 0, max: 10 };
+
+  test('that is logged only during attacks is 0 on the other days', async () => {
+    const entries = createEntries(day => 6 + (day % 2), EVENT_DAYS);
+    expect((await runAnalysis([{ ...scale, entries }, WORKOUT])).sentences).toEqual([
+      'Migraine averaged 6.5 on the 22 days with Workout and 0 on the 40 without.',
+    ]);
+  });
+
+  test('that is logged on most days is unknown on the others', async () => {
+    const entries = createEntries(day => (hasEvent(day) ? null : 5));
+    const { factors } = await runAnalysis([MOOD, { ...scale, entries }]);
+    expect(factors[0].days).toHaveLength(entries.length);
+  });
+});
+
 test('days before the first entry never count as "no"', async () => {
   const { factors } = await runAnalysis([
     MOOD,
