@@ -4,7 +4,7 @@ import type { Report, ReportSection, ReportTable } from '../../actions/report';
 import { listRingSlices } from '../../components/charts/builders/categories';
 import type { ChartContext } from '../../components/charts/builders/chartContext';
 import type { ChartSpec } from '../../components/charts/geometry/types';
-import { MAX_TABLE_ENTRIES, type Moment } from '../../domain/report';
+import { isMeasurement, MAX_TABLE_ENTRIES, type Moment } from '../../domain/report';
 import { memoize } from '../../domain/memoize';
 import { TYPE_CAPABILITIES } from '../../domain/parameterTypes';
 import { getDay, getMinuteOfDay } from '../../domain/time';
@@ -118,10 +118,14 @@ function buildSection(section: ReportSection, context: ChartContext): SectionCon
   if (!chartType) {
     return { ...emptySection, caption };
   }
-  const statistics = listMainStatistics(section, formatter).map(({ label, value }) => ({
-    label,
-    value: joinValue(value),
-  }));
+  // A sum of readings such as blood pressure means nothing to the report's reader.
+  const omittedLabel = isMeasurement(parameter) && i18n.t('detail.statistics.sum');
+  const statistics = listMainStatistics(section, formatter)
+    .filter(({ label }) => label !== omittedLabel)
+    .map(({ label, value }) => ({
+      label,
+      value: joinValue(value),
+    }));
   if (chartType === 'pie') {
     return { ...emptySection, caption, statistics, shares: listShares(section, formatter) };
   }

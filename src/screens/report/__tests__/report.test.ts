@@ -166,3 +166,12 @@ test('the preview holds the latest rows of the complete table', async () => {
     (await listRows(parameters)).slice(-6),
   );
 });
+
+test.each([
+  ['avg', false],
+  ['sum', true],
+])('aggregation %s lists a sum: %s', async (aggregation, expected) => {
+  const entries = [['2027-01-20T07:00', 128]];
+  const { sections } = await buildContent([{ name: 'Value', aggregation, entries }]);
+  expect(sections[0].statistics.some(({ label }) => label === 'Sum')).toBe(expected);
+});
