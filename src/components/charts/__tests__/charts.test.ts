@@ -138,11 +138,34 @@ describe('value axes', () => {
     expect(listTickLabels(layout)).toEqual([expected]);
   });
 
+  it('starts at zero for a line of totals', async () => {
+    const { layout } = await loadChart({
+      parameters: [{ name: 'Distance', aggregation: 'sum', entries: listDailyEntries(3, 5.7) }],
+    });
+    expect(listTickLabels(layout)).toEqual(['0 2 4 6']);
+  });
+
+  it('shows seconds on every duration tick if one has them', async () => {
+    const { layout } = await loadChart({
+      parameters: [{ name: 'Pace', duration: true, entries: listDailyEntries(300, 360) }],
+    });
+    expect(listTickLabels(layout)).toEqual(['0:05:00 0:05:15 0:05:30 0:05:45 0:06:00']);
+  });
+
   it('has whole ticks for counts', () => {
     expect(listValueTicks([1, 2], 'integer', { includesZero: true, maxIntervalCount: 5 })).toEqual([
       0, 1, 2,
     ]);
   });
+});
+
+test('yes/no values are dots that no line joins', async () => {
+  const { layout } = await loadChart({
+    parameters: [{ name: 'Migraine', type: 'boolean', entries: listDailyEntries(1, null, 1) }],
+  });
+  expect(listMarkShapes(layout, DARK_PALETTE)).toEqual([
+    { kind: 'path', d: expect.any(String), fill: expect.any(String) },
+  ]);
 });
 
 describe('series of 3, 1 and 0 points', () => {

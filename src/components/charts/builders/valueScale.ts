@@ -1,3 +1,4 @@
+import { isTotalAggregation } from '../../../domain/aggregation';
 import { getNameKey } from '../../../domain/text';
 import { i18n } from '../../../i18n';
 import type { Formatter } from '../../../i18n/formatter';
@@ -63,16 +64,21 @@ export function createValueScale(
   formatter: Formatter,
 ): ValueScale {
   const description = describeScale(parameter, aggregation);
-  const isPlainNumber = description.kind === 'decimal' || description.kind === 'integer';
+
+  function formatTick(value: number, ticks: readonly number[]): string {
+    const { kind } = description;
+    if (kind === 'decimal' || kind === 'integer') {
+      return formatNumberTick(value, ticks, formatter);
+    }
+    const { text } = formatter.formatAggregate(parameter, value, aggregation);
+    const axisHasSeconds = kind === 'duration' && ticks.some(tick => tick % 60 !== 0);
+    return axisHasSeconds && value % 60 === 0 ? `${text}:00` : text;
+  }
+
   return {
     ...description,
-    formatTicks: ticks =>
-      ticks.map(value => ({
-        value,
-        label: isPlainNumber
-          ? formatNumberTick(value, ticks, formatter)
-          : formatter.formatAggregate(parameter, value, aggregation).text,
-      })),
+    isTotal: isTotalAggregation(aggregation),
+    formatTicks: ticks => ticks.map(value => ({ value, label: formatTick(value, ticks) })),
     formatValue: value => joinValue(formatter.formatAggregate(parameter, value, aggregation)),
   };
 }

@@ -80,6 +80,10 @@ function listDataShapes(
       { kind: 'path', d, fill: color, ...(isOutlined && { stroke: palette.card, strokeWidth: 1 }) },
     ];
   }
+  // A line would claim an answer for the unlogged days between two entries.
+  if (plot.series.scale.kind === 'yesNo') {
+    return [{ kind: 'path', d: createDotsPath(points, END_DOT_RADIUS), fill: color }];
+  }
   const isAlone = axis.plots.length === 1 && layout.arrangement !== 'dual';
   const hasArea = isAlone && axis.ticks.every(({ value }) => value >= 0);
   const shapes = listLineShapes({ points, trend, color, areaBaseY: hasArea ? axis.bottom : null });
@@ -110,13 +114,15 @@ function listAnnotationShapes(plot: PlottedSeries, layout: ChartLayout, palette:
       y: isBarMark(layout.mark) ? Math.min(y, baseY) - NOTE_OFFSET : y,
     }));
   if (notePositions.length > 0) {
-    const d = createDotsPath(notePositions, 3);
+    const plotWidth = layout.plotArea.right - layout.plotArea.left;
+    const radius = notePositions.length * MIN_DOT_SPACING <= plotWidth ? 3 : 1.5;
+    const d = createDotsPath(notePositions, radius);
     shapes.push({
       kind: 'path',
       d,
       fill: palette.card,
       stroke: palette.textNormal,
-      strokeWidth: 1.5,
+      strokeWidth: radius / 2,
     });
   }
   return shapes;

@@ -17,6 +17,8 @@ export interface ValueScale {
   key: string;
   kind: 'decimal' | 'integer' | 'duration' | 'percent' | 'yesNo' | 'rating';
   unit: string | null;
+  /** Sums and counts, whose axis starts at zero. */
+  isTotal: boolean;
   formatTicks(values: readonly number[]): AxisTick[];
   formatValue(value: SeriesPoint['value']): string;
 }

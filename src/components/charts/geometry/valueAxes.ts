@@ -47,7 +47,8 @@ function createAxes(
 ) {
   const listTicks = (group: ScaleGroup, minIntervalCount = 1) =>
     listValueTicks(listPlottedValues(group, mark), group.scale.kind, {
-      includesZero: isBarMark(mark),
+      // Lines on two axes compare shapes, which zero would flatten.
+      includesZero: isBarMark(mark) || (group.scale.isTotal && arrangement !== 'dual'),
       maxIntervalCount: Math.max(maxIntervalCount, minIntervalCount),
       minIntervalCount,
     });

@@ -78,7 +78,9 @@ export function listValueTicks(
   options: TickOptions,
 ): number[] {
   if (!isUnbounded(kind)) {
-    return listBoundedTicks(kind, options);
+    // Insights can count the unlogged days of a rating as 0.
+    const includesZero = options.includesZero || values.includes(0);
+    return listBoundedTicks(kind, { ...options, includesZero });
   }
   const [minValue = 0, maxValue = 0] = extent(options.includesZero ? [0, ...values] : values);
   const minStep = Math.max(-minValue, maxValue, 1) * MIN_RELATIVE_STEP;
