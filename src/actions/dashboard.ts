@@ -2,6 +2,7 @@ import { listDaySummaries } from '../db/daySummaries';
 import { dashboardCardTable } from '../db/tables';
 import { getNumericAggregation, groupIntoBuckets, summarizeRange } from '../domain/aggregation';
 import { type MiniChartPlan, planMiniChart, resolveCardKind } from '../domain/dashboardCards';
+import { getMaxLatestDay } from '../domain/entryTime';
 import { getComparisonRange, getPeriodRange } from '../domain/periods';
 import { getQuickValues, type QuickValues } from '../domain/quickValues';
 import { listTrendPoints, type SeriesPoint, TREND_WINDOW_DAYS } from '../domain/series';
@@ -114,7 +115,7 @@ export async function loadDashboard(
         .slice(0, maxCardCount)
         .map(async setup => ({ id: setup.id, figures: await loadCardFigures(db, catalog, setup) })),
     ),
-    loadDayLog(db, activeParameters, catalog.today),
+    loadDayLog(db, activeParameters, catalog.today, getMaxLatestDay(catalog.today)),
     loadRunningGoals(db, catalog),
   ]);
   return {
@@ -136,7 +137,7 @@ export async function loadCardPreview(
 ): Promise<CardContent> {
   const [figures, dayLog, goals] = await Promise.all([
     loadCardFigures(db, catalog, setup),
-    loadDayLog(db, [setup.parameter], catalog.today),
+    loadDayLog(db, [setup.parameter], catalog.today, getMaxLatestDay(catalog.today)),
     loadRunningGoals(db, catalog, setup.parameter.id),
   ]);
   return buildCardContent(figures, dayLog, goals);

@@ -13,7 +13,7 @@ export interface ParameterDayLog {
   summary: Summary | null;
   /** The last few entries of the day, oldest first. */
   lastDayEntries: Entry[];
-  /** The latest entry on or before the day. */
+  /** The latest entry on or before `maxLatestDay`. */
   latestEntry: Entry | null;
   /** The argument for `getQuickValues`. */
   usualAmounts: number[];
@@ -27,12 +27,13 @@ export async function loadDayLog(
   db: SqlExecutor,
   parameters: readonly Parameter[],
   day: DayNumber,
+  maxLatestDay = day,
 ): Promise<DayLog> {
   const totalParameterIds = parameters.filter(isTotalParameter).map(({ id }) => id);
   const [dayTotals, dayEntries, latestEntries, amountUsages] = await Promise.all([
     listDayTotals(db, day),
     listLastEntriesOnDay(db, day, MAX_DAY_ENTRY_COUNT),
-    getLatestEntries(db, day),
+    getLatestEntries(db, maxLatestDay),
     listAmountUsages(db, totalParameterIds, AMOUNT_SAMPLE_SIZE),
   ]);
   const totalsById = index(dayTotals, totals => totals.parameterId);

@@ -16,6 +16,14 @@ export function getEntryDay(time: EntryTime, dayStartHour: number): DayNumber {
   return getDay(time, time.dateOnly ? 0 : dayStartHour);
 }
 
+/**
+ * The last day that can hold the current value. After travel to the west, a past entry can be dated
+ * tomorrow; any later date comes from an import.
+ */
+export function getMaxLatestDay(today: DayNumber): DayNumber {
+  return today + 1;
+}
+
 /** An entry that was logged in another time zone is corrected on its own wall clock. */
 function getEntryZone(time: EntryTime, deviceZone: TimeZone): TimeZone {
   return time.dateOnly || deviceZone.getOffsetMinutes(time.instantMs) === time.offsetMinutes

@@ -50,6 +50,13 @@ test('an entry of 0 counts as logged', async () => {
   expect((await readDashboard(context)).unloggedParameters).toEqual([]);
 });
 
+test('the latest entry can be dated tomorrow after a flight to the west', async () => {
+  const context = await createTestContext({
+    parameters: [{ name: 'Weight', entries: [['2027-01-22T00:30+13:00', 70]] }],
+  });
+  expect((await readDashboard(context)).cards[0].latestEntry).toMatchObject({ numValue: 70 });
+});
+
 test('loads no more than maxCardCount cards', async () => {
   const context = await createTestContext({ parameters: [{ name: 'Weight' }, { name: 'Water' }] });
   expect(await readDashboard(context, 1)).toMatchObject({

@@ -3,6 +3,7 @@ import { listEntries } from '../../db/entries';
 import { getSettings } from '../../db/settings';
 import { parameterTable, widgetConfigTable } from '../../db/tables';
 import { hasProEntitlement } from '../../domain/entitlement';
+import { getMaxLatestDay } from '../../domain/entryTime';
 import { ALL_DAYS } from '../../domain/periods';
 import { createTimestamp, getDay } from '../../domain/time';
 import { getWidgetChartRange } from '../../domain/widgets';
@@ -21,7 +22,10 @@ export async function loadWidgetSource(
 ): Promise<WidgetSource | null> {
   const [parameter, [latestEntry], days] = await Promise.all([
     parameterTable.find(db, parameterId),
-    listEntries(db, parameterId, { range: { ...ALL_DAYS, endDay: today }, limit: 1 }),
+    listEntries(db, parameterId, {
+      range: { ...ALL_DAYS, endDay: getMaxLatestDay(today) },
+      limit: 1,
+    }),
     listDaySummaries(db, parameterId, getWidgetChartRange(today)),
   ]);
   return parameter && !parameter.archived

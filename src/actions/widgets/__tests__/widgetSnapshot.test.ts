@@ -71,10 +71,15 @@ describe('the latest value', () => {
   test('ignores an entry on a future day', async () => {
     const entries = [
       ['2025-03-02T08:00', 1],
-      ['2027-01-22T08:00', 2],
+      ['2027-01-23T08:00', 2],
     ];
     const { current } = await createSetup({ widgets: ['latest'], entries });
     expect(current).toMatchObject({ value: '1', caption: 'Latest · 2 Mar 2025' });
+  });
+
+  test('is an entry dated tomorrow from before a flight to the west', async () => {
+    const entries = [['2027-01-22T00:30+13:00', 2]];
+    expect((await createSetup({ widgets: ['latest'], entries })).current.value).toBe('2');
   });
 
   test('gets a smaller font when it is long', async () => {
