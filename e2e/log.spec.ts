@@ -71,6 +71,7 @@ test('durations are typed with the colon key and totalled', async ({ page, openA
   });
   await pressButton(page, 'Add Run entry');
   await pressKeys(page, 'Colon', '4', '7', 'Colon', '3', '0');
+  await expect(page.getByText('Saved as 0 h 47 min 30 s')).toBeVisible();
   await pressButton(page, 'Save');
   await expect(getRow(page, 'Run')).toContainText('1:17:30 · 2 entries');
 });

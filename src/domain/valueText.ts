@@ -45,8 +45,8 @@ export function parseGroupFields(
 }
 
 /**
- * The number that Save would store, where `text` does not show it: a rounded value, or a duration
- * typed as hours. Returns `null` for any other text, including invalid text.
+ * The number that Save would store, where `text` does not show it: a rounded value, or a duration,
+ * whose text names no unit. Returns `null` for any other text, including invalid text.
  */
 export function getAdjustedValue(
   parameter: Parameter,
@@ -56,9 +56,8 @@ export function getAdjustedValue(
   try {
     const typedValue = parseNumberField(text, parameter.duration, marks);
     const storedValue = validateNumber(typedValue, parameter);
-    const isTypedAsHours = parameter.duration && !text.includes(':');
     const isRounded = !typedValue.equals(convertToFraction(storedValue));
-    return isTypedAsHours || isRounded ? storedValue : null;
+    return parameter.duration || isRounded ? storedValue : null;
   } catch (error) {
     if (error instanceof ValidationError) {
       return null;

@@ -12,7 +12,7 @@ test.each([
   ['301.25', null, weight],
   ['', null, weight],
   ['7.5', 27_000, sleep],
-  ['7:30', null, sleep],
+  ['7:30', 27_000, sleep],
 ])('the adjusted value of "%s" is %s', (text, expectedValue, parameter) => {
   expect(getAdjustedValue(parameter, text, MARKS)).toBe(expectedValue);
 });

@@ -12,6 +12,8 @@ export const entry = {
   lastValue: 'Last {{value}}',
   lastEntry: 'Last entry',
   savedAs: 'Saved as {{value}}',
+  duration: '{{hours}} h {{minutes}} min',
+  durationWithSeconds: '{{hours}} h {{minutes}} min {{seconds}} s',
   durationHint: 'h:mm or h:mm:ss',
   rangeHint: '{{min}} to {{max}}',
   maxHint: 'Up to {{max}}',
