@@ -87,7 +87,7 @@ export const editor = {
       coffee: 'Coffee',
       journal: 'Journal',
     },
-    units: { weight: 'kg', water: 'ml', coffee: 'cups', pressure: 'mmHg', pulse: 'bpm' },
+    units: { weight: 'kg', water: 'ml', pressure: 'mmHg', pulse: 'bpm' },
     workouts: ['Run', 'Walk', 'Bike', 'Gym'],
   },
   bloodPressure: {

@@ -36,7 +36,7 @@ export function createStarterDraft(starterId: SingleStarterId, t: TFunction): Pa
     medication: { type: 'boolean' },
     pain: { decimals: 0, min: 0, max: 10 },
     workout: { type: 'choice', options: t('editor.starters.workouts', { returnObjects: true }) },
-    coffee: { ...WHOLE_TOTAL, unit: t('editor.starters.units.coffee') },
+    coffee: WHOLE_TOTAL,
     journal: { type: 'text' },
   };
   return createParameterDraft({
