@@ -133,3 +133,23 @@ test('removing the last card shows the no-cards state until Undo', async ({ page
   await page.getByRole('button', { name: 'Undo' }).click();
   await expect(page.getByRole('button', { name: /^P1/ })).toBeVisible();
 });
+
+test('a card without entries in its period opens the month of the latest one', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ parameters: [{ name: 'Run', entries: [['2021-06-30T07:00', 5.5]] }] });
+  await page.getByRole('button', { name: /^Run/ }).click();
+  await expect(page.getByText('June 2021')).toBeVisible();
+});
+
+test('a card leads to the sheet of its whole group', async ({ page, openApp }) => {
+  const parameters = ['Systolic', 'Diastolic'].map(name => ({ name, group: 'Blood pressure' }));
+  await openApp({ parameters });
+  await page.getByRole('button', { name: 'Log Systolic' }).click();
+  await page.getByRole('button', { name: 'Log all of Blood pressure' }).click();
+  await expect(page.getByRole('textbox', { name: 'Systolic' })).toBeFocused();
+  await page.keyboard.type('120\n80\n');
+  await expect(page.getByText('2 of 2 logged')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

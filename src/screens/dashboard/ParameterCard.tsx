@@ -40,9 +40,10 @@ export const ParameterCard = memo(function InteractiveCard({
   const marksLatestValue = latestEntry?.day === today && quickValues?.kind !== 'amounts';
 
   function openDetail(): void {
-    // The latest entry may be older than the card's period.
+    // The latest entry may be older than the card's period, whose Detail would then be empty.
+    const showsLatestEntry = card.kind === 'latest' || card.current === null;
     const scope =
-      card.kind === 'latest' && latestEntry ? { date: formatIsoDate(latestEntry.day) } : { period };
+      showsLatestEntry && latestEntry ? { date: formatIsoDate(latestEntry.day) } : { period };
     navigation.navigate('ParameterDetail', { parameterId, ...scope });
   }
 

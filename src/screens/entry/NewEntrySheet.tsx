@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalog } from '../../context/catalog';
@@ -11,6 +12,7 @@ import type { SqlExecutor } from '../../services/sql';
 import type { IsoDate, Parameter } from '../../types';
 import { EntryFormSheet } from '../shared/entryForm/EntryFormSheet';
 import { useEntryForm } from '../shared/entryForm/useEntryForm';
+import { LogGroupButton } from '../shared/LogGroupButton';
 import { useLogEntry } from '../shared/useQuickLog';
 import { ValueField } from './ValueField';
 
@@ -39,6 +41,8 @@ interface NewEntrySheetProps {
 
 export function NewEntrySheet({ parameter, date }: NewEntrySheetProps) {
   const { marks } = useFormatter();
+  const navigation = useNavigation();
+  const group = useCatalog().groups.find(({ id }) => id === parameter.groupId);
   const goBack = useGoBack();
   const logEntry = useLogEntry();
   const subtitle = useLastEntryCaption(parameter);
@@ -52,12 +56,20 @@ export function NewEntrySheet({ parameter, date }: NewEntrySheetProps) {
     });
   }
 
+  function switchToGroupSheet(): void {
+    navigation.dispatch(StackActions.replace('GroupEntry', { groupId: parameter.groupId, date }));
+  }
+
+  // The group sheet starts blank, so it is offered only until there is input to lose.
+  const isBlank = !form.isValueChanged(parameter) && !form.isNoteChanged && !form.pickedTime;
+
   return (
     <EntryFormSheet
       form={form}
       title={parameter.name}
       subtitle={subtitle}
       dotColor={parameter.color}
+      actions={group && isBlank && <LogGroupButton group={group} onPress={switchToGroupSheet} />}
       onSave={saveEntry}
       onClose={goBack}
     >
