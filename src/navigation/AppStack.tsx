@@ -3,6 +3,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { usePalette } from '../context/theme';
+import { useLayout } from '../context/layout';
 import { EntrySheet } from '../screens/entry/EntrySheet';
 import { GoalsPage } from '../screens/goals/GoalsPage';
 import { GroupEntrySheet } from '../screens/groupEntry/GroupEntrySheet';
@@ -24,6 +25,7 @@ import { UpgradeSheet } from '../screens/upgrade/UpgradeSheet';
 import { WidgetsPage } from '../screens/widgets/WidgetsPage';
 import { MOTION_DURATION_MS } from '../theme';
 import { MainTabs } from './MainTabs';
+import { renderPageLayout } from './PageLayout';
 import { renderRouteBoundary } from './RouteBoundary';
 import { overrideStackRouter } from './stackRouter';
 
@@ -44,6 +46,7 @@ export function AppStack() {
     // From iOS 26 a swipe anywhere goes back by default, which would take over a drag on a chart.
     fullScreenGestureEnabled: false,
   };
+  const { isWide } = useLayout();
   return (
     <Stack.Navigator
       UNSTABLE_router={overrideStackRouter}
@@ -51,21 +54,27 @@ export function AppStack() {
       screenOptions={screenOptions}
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
-      <Stack.Screen name="ParameterDetail" component={ParameterDetailPage} />
-      <Stack.Screen name="ParameterCreate" component={ParameterCreatePage} />
-      <Stack.Screen name="ParameterEdit" component={ParameterEditPage} />
-      <Stack.Screen name="Parameters" component={ParametersPage} />
-      <Stack.Screen name="GroupsAndTags" component={GroupsAndTagsPage} />
-      <Stack.Screen name="Goals" component={GoalsPage} />
-      <Stack.Screen name="Reminders" component={RemindersPage} />
-      <Stack.Screen name="Widgets" component={WidgetsPage} />
-      <Stack.Screen name="Privacy" component={PrivacyPage} />
-      <Stack.Screen name="Search" component={SearchPage} />
-      <Stack.Screen name="Overview" component={OverviewPage} />
-      <Stack.Screen name="Report" component={ReportPage} />
-      <Stack.Screen name="Insights" component={InsightsPage} />
-      <Stack.Screen name="SpreadsheetImport" component={SpreadsheetImportPage} />
-      <Stack.Screen name="NotFound" component={NotFoundPage} />
+      {/* A slide would move the side rail, which is the same on both screens. */}
+      <Stack.Group
+        screenLayout={renderPageLayout}
+        screenOptions={{ animation: isWide ? 'fade' : 'default' }}
+      >
+        <Stack.Screen name="ParameterDetail" component={ParameterDetailPage} />
+        <Stack.Screen name="ParameterCreate" component={ParameterCreatePage} />
+        <Stack.Screen name="ParameterEdit" component={ParameterEditPage} />
+        <Stack.Screen name="Parameters" component={ParametersPage} />
+        <Stack.Screen name="GroupsAndTags" component={GroupsAndTagsPage} />
+        <Stack.Screen name="Goals" component={GoalsPage} />
+        <Stack.Screen name="Reminders" component={RemindersPage} />
+        <Stack.Screen name="Widgets" component={WidgetsPage} />
+        <Stack.Screen name="Privacy" component={PrivacyPage} />
+        <Stack.Screen name="Search" component={SearchPage} />
+        <Stack.Screen name="Overview" component={OverviewPage} />
+        <Stack.Screen name="Report" component={ReportPage} />
+        <Stack.Screen name="Insights" component={InsightsPage} />
+        <Stack.Screen name="SpreadsheetImport" component={SpreadsheetImportPage} />
+        <Stack.Screen name="NotFound" component={NotFoundPage} />
+      </Stack.Group>
       <Stack.Group screenOptions={SHEET_OPTIONS}>
         <Stack.Screen name="Entry" component={EntrySheet} />
         <Stack.Screen name="GroupEntry" component={GroupEntrySheet} />

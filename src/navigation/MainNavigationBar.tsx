@@ -1,6 +1,6 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/controls/Touchable';
 import { Icon } from '../components/icons/Icon';
@@ -10,43 +10,48 @@ import { createThemedStyles } from '../context/theme';
 import type { TabRoutes } from '../screens/routes';
 import { RADIUS, SPACE } from '../theme';
 
-const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
-  Dashboard: 'dashboard',
-  Log: 'plusCircle',
-  Calendar: 'calendar',
-  Charts: 'lineChart',
-  Settings: 'sliders',
-};
+const TABS: { name: keyof TabRoutes; icon: IconName }[] = [
+  { name: 'Dashboard', icon: 'dashboard' },
+  { name: 'Log', icon: 'plusCircle' },
+  { name: 'Calendar', icon: 'calendar' },
+  { name: 'Charts', icon: 'lineChart' },
+  { name: 'Settings', icon: 'sliders' },
+];
+
+interface MainNavigationBarProps {
+  selectedTab: string | undefined;
+  onSelect(name: keyof TabRoutes): void;
+}
 
 /** Bottom tabs on a phone and a side rail on a wide window. */
-export function MainNavigationBar({ state, navigation, insets }: BottomTabBarProps) {
+export function MainNavigationBar({ selectedTab, onSelect }: MainNavigationBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isWide } = useLayout();
+  const insets = useSafeAreaInsets();
   const frameStyle = isWide
     ? [styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]
     : [styles.bar, { paddingBottom: insets.bottom }];
   return (
     <View role="navigation" aria-label={t('screens.Tabs')} style={frameStyle}>
       <View role="tablist" style={isWide ? styles.railList : styles.barList}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabRoutes;
-          const isSelected = index === state.index;
+        {TABS.map(({ name, icon }) => {
+          const isSelected = name === selectedTab;
           const tone = isSelected ? 'action' : 'quiet';
           return (
             <Touchable
-              key={route.key}
+              key={name}
               role="tab"
               label={null}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => onSelect(name)}
               style={[
                 styles.tab,
                 isWide ? styles.railTab : styles.barTab,
                 isWide && isSelected && styles.selectedRailTab,
               ]}
             >
-              <Icon name={TAB_ICONS[name]} size={22} tone={tone} />
+              <Icon name={icon} size={22} tone={tone} />
               <AppText
                 variant="micro"
                 tone={tone}

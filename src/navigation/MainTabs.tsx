@@ -15,8 +15,13 @@ const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-function renderNavigationBar(props: BottomTabBarProps) {
-  return <MainNavigationBar {...props} />;
+function renderNavigationBar({ state, navigation }: BottomTabBarProps) {
+  return (
+    <MainNavigationBar
+      selectedTab={state.routeNames[state.index]}
+      onSelect={name => navigation.navigate(name)}
+    />
+  );
 }
 
 export function MainTabs() {
