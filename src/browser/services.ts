@@ -1,6 +1,7 @@
 import type { Services } from '../services';
 import { browserClock, browserFlags, getBrowserLocale } from './device';
 import { browserDialogFocus } from './dialogFocus';
+import { applyDocumentTheme } from './documentTheme';
 import { browserFiles } from './files';
 import { browserPickers } from './pickers';
 import { printHtml } from './printHtml';
@@ -15,6 +16,7 @@ export function createBrowserServices(): Services {
     files: browserFiles,
     pickers: browserPickers,
     dialogFocus: browserDialogFocus,
+    applySystemTheme: applyDocumentTheme,
     printHtml,
   };
 }
