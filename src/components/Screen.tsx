@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, usePalette } from '../context/theme';
 import { useGoBack } from '../context/useGoBack';
 import { MIN_TOUCH_SIZE, SPACE } from '../theme';
 import { AppText } from './AppText';
+import { BodyScrollView } from './BodyScrollView';
 import { ColorDot } from './ColorDot';
 import { IconButton } from './controls/Button';
 import { Touchable } from './controls/Touchable';
@@ -50,12 +51,9 @@ function ScreenFrame({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[column, styles.header]}>{header}</View>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.content]}
-          >
+          <BodyScrollView contentContainerStyle={[column, styles.content]}>
             {children}
-          </ScrollView>
+          </BodyScrollView>
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}

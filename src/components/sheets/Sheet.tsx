@@ -108,16 +108,19 @@ export function Sheet({
             <View collapsable={false}>
               {!isWide && <View style={styles.handle} />}
               <View style={styles.header}>
-                {dotColor ? <ColorDot color={dotColor} size={10} /> : null}
                 <View style={styles.titles}>
-                  <AppText
-                    role="heading"
-                    variant="heading"
-                    numberOfLines={3}
-                    maxFontSizeMultiplier={1.4}
-                  >
-                    {title}
-                  </AppText>
+                  <View style={styles.titleRow}>
+                    {dotColor ? <ColorDot color={dotColor} size={10} /> : null}
+                    <AppText
+                      role="heading"
+                      variant="heading"
+                      numberOfLines={3}
+                      maxFontSizeMultiplier={1.4}
+                      style={styles.title}
+                    >
+                      {title}
+                    </AppText>
+                  </View>
                   {subtitle ? (
                     <AppText variant="caption" tone="quiet" numberOfLines={2}>
                       {subtitle}
@@ -177,6 +180,8 @@ const useStyles = createThemedStyles(palette => ({
     paddingRight: SPACE.xs,
     paddingVertical: SPACE.xs,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: SPACE.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  title: { flex: 1 },
   footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
 }));

@@ -1,6 +1,13 @@
 import { type ReactNode, type RefObject, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, type TextInput, View } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  type ScrollView,
+  StyleSheet,
+  type TextInput,
+  View,
+} from 'react-native';
 import { SPACE } from '../../theme';
+import { BodyScrollView } from '../BodyScrollView';
 
 export interface SheetBodyProps {
   /** An input among `children` that stays in view when the keyboard shrinks the sheet. */
@@ -23,16 +30,11 @@ export function SheetBody({ activeInputRef, children }: SheetBodyProps) {
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      keyboardShouldPersistTaps="handled"
-      alwaysBounceVertical={false}
-      onLayout={revealActiveInput}
-    >
+    <BodyScrollView ref={scrollRef} alwaysBounceVertical={false} onLayout={revealActiveInput}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {children}
       </View>
-    </ScrollView>
+    </BodyScrollView>
   );
 }
 

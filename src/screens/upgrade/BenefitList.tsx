@@ -15,8 +15,7 @@ const BENEFITS = [
 export function BenefitList({ isUnlocked }: { isUnlocked?: boolean }) {
   const { t } = useTranslation();
   return (
-    // Focusable, so that a keyboard can scroll the sheet's body, which holds no control.
-    <View role="list" tabIndex={0} style={styles.list}>
+    <View role="list" style={styles.list}>
       {BENEFITS.map(({ key, icon }) => (
         <View key={key} role="listitem" style={styles.row}>
           <IconBadge name={icon} />
