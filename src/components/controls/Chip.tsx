@@ -70,6 +70,24 @@ export function Chip({ role = 'button', accessibilityLabel, onPress, ...contentP
   );
 }
 
+interface IconChipProps {
+  icon: IconName;
+  /** The accessible name. */
+  label: string;
+  onPress(): void;
+}
+
+export function IconChip({ icon, label, onPress }: IconChipProps) {
+  const styles = useStyles();
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.touchArea}>
+      <View style={styles.pill}>
+        <Icon name={icon} size={16} />
+      </View>
+    </Touchable>
+  );
+}
+
 interface ChipGroupProps {
   label: string;
   role?: 'group' | 'radiogroup';

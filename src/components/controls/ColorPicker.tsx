@@ -2,10 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import tinycolor from 'tinycolor2';
+import { useLayout } from '../../context/layout';
 import { usePalette } from '../../context/theme';
 import { PRESET_COLORS } from '../../domain/colors';
-import { getReadableColor, MIN_TOUCH_SIZE, RADIUS } from '../../theme';
+import { getReadableColor, MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme';
+import { ColorDot } from '../ColorDot';
 import { Icon } from '../icons/Icon';
+import { Chip } from './Chip';
 import { Field } from './Field';
 import { TextField } from './TextField';
 import { Touchable } from './Touchable';
@@ -20,6 +23,7 @@ interface ColorPickerProps {
 export function ColorPicker({ label, color, onChange }: ColorPickerProps) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const { isWide } = useLayout();
   const [hexText, setHexText] = useState<string | null>(null);
   const presetNames = t('common.color.presetNames', { returnObjects: true });
   const isCustom = !PRESET_COLORS.some(preset => tinycolor.equals(preset, color));
@@ -49,7 +53,7 @@ export function ColorPicker({ label, color, onChange }: ColorPickerProps) {
               label={presetNames[index] ?? preset}
               aria-checked={isSelected}
               onPress={() => selectPreset(preset)}
-              style={styles.touchArea}
+              style={[styles.touchArea, !isWide && styles.gridCell]}
             >
               <View style={[styles.swatch, { backgroundColor: getReadableColor(preset, palette) }]}>
                 {isSelected && <Icon name="check" size={18} tone="onAction" />}
@@ -57,26 +61,16 @@ export function ColorPicker({ label, color, onChange }: ColorPickerProps) {
             </Touchable>
           );
         })}
-        <Touchable
-          role="radio"
-          label={t('common.color.custom')}
-          aria-checked={isCustom}
-          onPress={() => setHexText(color)}
-          style={styles.touchArea}
-        >
-          <View
-            style={[
-              styles.swatch,
-              { backgroundColor: isCustom ? getReadableColor(color, palette) : palette.control },
-            ]}
-          >
-            <Icon
-              name={isCustom ? 'check' : 'edit'}
-              size={16}
-              tone={isCustom ? 'onAction' : 'normal'}
-            />
-          </View>
-        </Touchable>
+        <View style={styles.custom}>
+          <Chip
+            role="radio"
+            icon="edit"
+            label={t('common.color.custom')}
+            isSelected={isCustom}
+            onPress={() => setHexText(color)}
+          />
+          {isCustom && <ColorDot color={color} size={16} />}
+        </View>
       </View>
       {hexText !== null && (
         <TextField
@@ -102,6 +96,9 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_SIZE,
     borderRadius: RADIUS.pill,
   },
+  // Eight touch areas do not fit in a phone's row, so they form a grid of five columns.
+  gridCell: { width: '20%' },
+  custom: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginLeft: SPACE.md },
   swatch: {
     alignItems: 'center',
     justifyContent: 'center',

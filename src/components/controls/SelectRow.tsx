@@ -30,7 +30,7 @@ export function SelectRow<Value extends string | number>({
   const valueLabel = options.find(option => option.value === value)?.label ?? t('common.choose');
   const trailing = (
     <View style={styles.trailing}>
-      <AppText variant="bodyBold" tone="action" numberOfLines={2} style={styles.value}>
+      <AppText variant="bodyBold" tone="action" style={styles.value}>
         {valueLabel}
       </AppText>
       <Icon name="chevronDown" size={16} tone="quiet" />

@@ -5,6 +5,7 @@ export const common = {
   apply: 'Apply',
   back: 'Back',
   cancel: 'Cancel',
+  createParameter: 'Create a parameter',
   choose: 'Choose',
   close: 'Close',
   delete: 'Delete',
@@ -46,7 +47,7 @@ export const common = {
   dateRange: { title: 'Choose dates', from: 'From', to: 'To' },
   color: {
     label: 'Colour',
-    custom: 'Custom colour',
+    custom: 'Custom',
     hexLabel: 'Hex colour',
     invalidHex: 'Enter a colour such as #8DC28A',
     presetNames: ['Mint', 'Blue', 'Orange', 'Purple', 'Teal', 'Rose', 'Gold', 'Slate'],

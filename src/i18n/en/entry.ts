@@ -9,7 +9,7 @@ export const entry = {
   textPlaceholder: 'Write something',
   editing: 'Edit entry',
   delete: 'Delete entry',
-  lastValue: 'Last {{value}}',
+  lastValue: 'Last: {{value}}',
   lastEntry: 'Last entry',
   savedAs: 'Saved as {{value}}',
   duration: '{{hours}} h {{minutes}} min',

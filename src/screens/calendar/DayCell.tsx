@@ -15,7 +15,7 @@ import type { DayNumber } from '../../types';
 import { BucketValue, describeBucket, MAX_CELL_FONT_SCALE } from '../shared/BucketValue';
 
 const DOT_SIZE = 6;
-const DOT_GAP = 3;
+const DOT_GAP = 2;
 
 interface DayCellProps {
   day: DayNumber;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Field } from '../../components/controls/Field';
 import { Touchable } from '../../components/controls/Touchable';
@@ -9,6 +9,7 @@ import { createThemedStyles } from '../../context/theme';
 import { RADIUS, SPACE } from '../../theme';
 import type { TypeSelection } from './formValues';
 
+const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
 const TYPE_ICONS = {
   number: 'hash',
   duration: 'clock',
@@ -32,6 +33,7 @@ interface TypePickerProps {
 export function TypePicker({ selection, isLocked, warning, onChange }: TypePickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const selectedKey = selection.duration ? 'duration' : selection.type;
 
   function selectType(key: TypeKey): void {
@@ -68,7 +70,11 @@ export function TypePicker({ selection, isLocked, warning, onChange }: TypePicke
               label={null}
               aria-checked={isSelected}
               onPress={() => selectType(key)}
-              style={[styles.tile, isSelected && styles.selectedTile]}
+              style={[
+                styles.tile,
+                fontScale > MAX_THREE_COLUMN_FONT_SCALE && styles.halfTile,
+                isSelected && styles.selectedTile,
+              ]}
             >
               <Icon name={TYPE_ICONS[key]} tone={tone} />
               <AppText variant="captionBold" tone={tone} isCentered>
@@ -88,7 +94,7 @@ const useStyles = createThemedStyles(palette => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: SPACE.xs,
-    minWidth: '30%',
+    flexBasis: '30%',
     paddingHorizontal: SPACE.xs,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.control,
@@ -96,6 +102,7 @@ const useStyles = createThemedStyles(palette => ({
     borderColor: palette.hairline,
     backgroundColor: palette.control,
   },
+  halfTile: { flexBasis: '45%' },
   selectedTile: { borderColor: palette.action, backgroundColor: palette.actionWash },
   lockedType: {
     flexDirection: 'row',

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/controls/Button';
-import { Chip, ChipContent, ChipGroup } from '../../../components/controls/Chip';
+import { Chip, ChipContent, ChipGroup, IconChip } from '../../../components/controls/Chip';
 import { DateChip, TimeChip } from '../../../components/controls/DateTimeChips';
 import { TextField } from '../../../components/controls/TextField';
 import { ErrorText } from '../../../components/ErrorText';
@@ -24,8 +23,6 @@ export function EntryDetails({ form }: { form: EntryForm }) {
   const [isNoteOpen, setIsNoteOpen] = useState(hasStoredNote);
   const time = form.getTime();
   const day = getEntryDay(time, settings.dayStartHour);
-  const hasShortcut = day === today || day === today - 1;
-  const shortcutDay = day === today ? today - 1 : today;
 
   function changeDay(newDay: DayNumber): void {
     form.changeTime(moveEntryToDay(time, newDay, getTimeContext()));
@@ -35,8 +32,8 @@ export function EntryDetails({ form }: { form: EntryForm }) {
     form.changeTime(moveEntryToMinute(time, minuteOfDay, getTimeContext()));
   }
 
-  function applyShortcut(): void {
-    changeDay(shortcutDay);
+  function stepToDay(newDay: DayNumber): void {
+    changeDay(newDay);
     form.focusActiveInput();
   }
 
@@ -44,6 +41,11 @@ export function EntryDetails({ form }: { form: EntryForm }) {
     <>
       <View>
         <ChipGroup label={t('entry.details')} isScrollable>
+          <IconChip
+            icon="chevronLeft"
+            label={formatRelativeDay(day - 1, today)}
+            onPress={() => stepToDay(day - 1)}
+          />
           <DateChip label={t('entry.date')} day={day} maxDay={today} onChange={changeDay}>
             <ChipContent
               icon="calendar"
@@ -51,6 +53,13 @@ export function EntryDetails({ form }: { form: EntryForm }) {
               isSelected={day !== today}
             />
           </DateChip>
+          {day < today && (
+            <IconChip
+              icon="chevronRight"
+              label={formatRelativeDay(day + 1, today)}
+              onPress={() => stepToDay(day + 1)}
+            />
+          )}
           <TimeChip
             label={t('entry.time')}
             minuteOfDay={getMinuteOfDay(time)}
@@ -58,13 +67,6 @@ export function EntryDetails({ form }: { form: EntryForm }) {
           >
             {time.dateOnly ? <ChipContent icon="clock" label={t('entry.noTime')} /> : null}
           </TimeChip>
-          {hasShortcut && (
-            <Button
-              label={formatRelativeDay(shortcutDay, today)}
-              variant="text"
-              onPress={applyShortcut}
-            />
-          )}
           {!isNoteOpen && (
             <Chip
               icon="edit"
