@@ -4,9 +4,9 @@ import { usePalette, useReadableColor } from '../../context/theme';
 import { getNumericAggregation } from '../../domain/aggregation';
 import { convertRangeToInterval, listBucketPoints, type SeriesPoint } from '../../domain/series';
 import type { Bucket, DayNumber, Parameter } from '../../types';
+import { useMeasuredWidth } from '../useMeasuredWidth';
 import { listMiniBarShapes, listMiniLineShapes } from './geometry/miniShapes';
 import { ShapeCanvas } from './ShapeCanvas';
-import { useMeasuredWidth } from './useMeasuredWidth';
 
 interface MiniChartProps {
   parameter: Parameter;

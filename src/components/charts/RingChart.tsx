@@ -9,13 +9,13 @@ import type { ValueCount } from '../../domain/distribution';
 import { joinCaption } from '../../i18n/valueFormat';
 import type { LegendPosition, Parameter } from '../../types';
 import { AppText } from '../AppText';
+import { useMeasuredWidth } from '../useMeasuredWidth';
 import { listRingSlices } from './builders/categories';
 import { ChartCursor, useChartCursor } from './ChartCursor';
 import { ChartFrame } from './ChartFrame';
 import { findSliceIndex, listRingShapes, RING_HOLE_RATIO } from './geometry/ring';
 import type { RingSlice } from './geometry/types';
 import { ShapeCanvas } from './ShapeCanvas';
-import { useMeasuredWidth } from './useMeasuredWidth';
 
 const MAX_LARGE_COUNT = 9999;
 

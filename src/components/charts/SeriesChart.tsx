@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePalette } from '../../context/theme';
 import type { Interval } from '../../domain/series';
 import type { LegendPosition } from '../../types';
+import { useMeasuredWidth } from '../useMeasuredWidth';
 import { describeChart, listAnnotationLegend, listSeriesLegend } from './builders/descriptions';
 import { ChartCursor, useChartCursor } from './ChartCursor';
 import { ChartFrame } from './ChartFrame';
@@ -18,7 +19,6 @@ import {
 import type { ChartSpec } from './geometry/types';
 import { isBarMark } from './geometry/valueAxes';
 import { ShapeCanvas } from './ShapeCanvas';
-import { useMeasuredWidth } from './useMeasuredWidth';
 
 // Larger axis labels would leave no room for the plot; the read-out scales without a limit.
 const MAX_FONT_SCALE = 1.4;

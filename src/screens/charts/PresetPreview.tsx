@@ -5,7 +5,7 @@ import { ChartLegend } from '../../components/charts/ChartLegend';
 import { listMiniBarShapes, listMiniLineShapes } from '../../components/charts/geometry/miniShapes';
 import type { ChartSeries, Shape } from '../../components/charts/geometry/types';
 import { ShapeCanvas } from '../../components/charts/ShapeCanvas';
-import { useMeasuredWidth } from '../../components/charts/useMeasuredWidth';
+import { useMeasuredWidth } from '../../components/useMeasuredWidth';
 import { useCatalog } from '../../context/catalog';
 import { usePalette } from '../../context/theme';
 import { splitRange } from '../../domain/periods';

@@ -22,8 +22,8 @@ import {
   type Period,
 } from '../../types';
 import { ChartTypeChips } from '../shared/ChartTypeChips';
+import { buildDetailChartSpec, canShowTrend, showsTrendByDefault } from '../shared/detailChartSpec';
 import { BucketChip } from './BucketChip';
-import { buildDetailChartSpec, canShowTrend, showsTrendByDefault } from './detailChartSpec';
 
 const CHART_HEIGHTS = { narrow: 190, wide: 280 };
 

@@ -5,8 +5,8 @@ import { loadExtendedStatistics, type ParameterDetail } from '../../actions/para
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { estimateTextWidth } from '../../components/charts/geometry/labels';
-import { useMeasuredWidth } from '../../components/charts/useMeasuredWidth';
 import { LoadFailure } from '../../components/QueryView';
+import { useMeasuredWidth } from '../../components/useMeasuredWidth';
 import { ValueText } from '../../components/ValueText';
 import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
@@ -16,7 +16,11 @@ import { isSameRange } from '../../domain/periods';
 import { joinValue } from '../../i18n/valueFormat';
 import type { SqlExecutor } from '../../services/sql';
 import { SPACE, TEXT_STYLES } from '../../theme';
-import { listFurtherStatistics, listMainStatistics, type StatisticItem } from './statisticItems';
+import {
+  listFurtherStatistics,
+  listMainStatistics,
+  type StatisticItem,
+} from '../shared/statisticItems';
 
 const MAX_COLUMN_COUNT = 3;
 // `minCellWidth` is what the labels need at the default text size.

@@ -12,8 +12,8 @@ import { i18n } from '../../i18n';
 import type { Formatter } from '../../i18n/formatter';
 import { joinCaption, joinValue } from '../../i18n/valueFormat';
 import type { DayNumber, Group, Parameter } from '../../types';
-import { buildDetailChartSpec } from '../parameterDetail/detailChartSpec';
-import { listMainStatistics } from '../parameterDetail/statisticItems';
+import { buildDetailChartSpec } from '../shared/detailChartSpec';
+import { listMainStatistics } from '../shared/statisticItems';
 
 // The report as formatted text and chart specs, which both the preview and the HTML file render.
 

@@ -5,8 +5,8 @@ import { parsePeriodParams } from '../../../domain/periodSelection';
 import { createFormatter } from '../../../i18n/formatter';
 import { joinValue } from '../../../i18n/valueFormat';
 import { createTestContext } from '../../../test-utils/testContext';
-import { buildDetailChartSpec } from '../detailChartSpec';
-import { listFurtherStatistics, listMainStatistics } from '../statisticItems';
+import { buildDetailChartSpec } from '../../shared/detailChartSpec';
+import { listFurtherStatistics, listMainStatistics } from '../../shared/statisticItems';
 
 const formatter = createFormatter({ languageTag: 'en-GB', uses24HourClock: true });
 

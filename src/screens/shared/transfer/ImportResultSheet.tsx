@@ -10,6 +10,7 @@ import { useFormatter } from '../../../context/formatter';
 import { createThemedStyles } from '../../../context/theme';
 import { FREE_PARAMETER_LIMIT } from '../../../domain/entitlement';
 import type { ImportResult, MergeCounts } from '../../../domain/transfer/importResult';
+import { joinCaption } from '../../../i18n/valueFormat';
 import { RADIUS, SPACE } from '../../../theme';
 
 const OUTCOMES = ['added', 'updated', 'skipped'] as const;
@@ -83,11 +84,11 @@ export function ImportResultSheet({
   const hasChanges = allCounts.some(({ added, updated }) => added + updated > 0);
 
   function formatCounts(counts: MergeCounts): string {
-    return OUTCOMES.filter(outcome => counts[outcome] > 0)
-      .map(outcome =>
+    return joinCaption(
+      ...OUTCOMES.filter(outcome => counts[outcome] > 0).map(outcome =>
         t(`backup.result.counts.${outcome}`, { total: formatNumber(counts[outcome]) }),
-      )
-      .join(' · ');
+      ),
+    );
   }
 
   const footer = (
