@@ -158,5 +158,5 @@ const useStyles = createThemedStyles(palette => ({
   },
   shrink: { flexShrink: 1 },
   seriesRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexShrink: 1, marginRight: 'auto' },
 }));

@@ -12,6 +12,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; accessibilityLabel?: string }[];
   value: Value | null;
+  /** Needed inside a row, where Yoga would expand growing segments over all of it. */
+  fitsContent?: boolean;
   onChange(value: Value): void;
 }
 
@@ -19,6 +21,7 @@ export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,
+  fitsContent,
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
@@ -34,7 +37,7 @@ export function SegmentedControl<Value extends string | number>({
             label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !fitsContent && styles.growingSegment]}
           >
             <View
               style={[
@@ -76,12 +79,12 @@ const useStyles = createThemedStyles(palette => ({
     backgroundColor: palette.card,
   },
   segment: {
-    flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     padding: 3,
     borderRadius: RADIUS.control,
   },
+  growingSegment: { flexGrow: 1 },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

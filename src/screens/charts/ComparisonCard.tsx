@@ -54,6 +54,7 @@ export function ComparisonCard({ comparison, onChange }: ComparisonCardProps) {
         </AppText>
         {hasTimeAxis(config.chartType) && (
           <SegmentedControl
+            fitsContent
             label={t('compare.bucket')}
             options={listDrawablePeriods(range).map(value => ({
               value,
@@ -65,6 +66,7 @@ export function ComparisonCard({ comparison, onChange }: ComparisonCardProps) {
         )}
         {config.chartType === 'timeOfDay' && (
           <SegmentedControl
+            fitsContent
             label={t('compare.hourlyMetric')}
             options={HOURLY_METRICS.map(value => ({
               value,

@@ -57,6 +57,7 @@ export const LogRow = memo(function ParameterRow({
       parameter={parameter}
       log={log}
       quickValues={quickValues}
+      isInline={isControlInline}
       onLog={value => onLog(parameter, value, isToday ? undefined : day)}
       onOpenEntry={openEntry}
     />

@@ -16,12 +16,21 @@ interface RowControlProps {
   parameter: Parameter;
   log: ParameterDayLog;
   quickValues: QuickValues | null;
+  /** Beside the name instead of below it. */
+  isInline: boolean;
   onLog(value: QuickValue): void;
   onOpenEntry(): void;
 }
 
 /** One-tap buttons, or for a typed value a field that opens the Entry sheet. */
-export function RowControl({ parameter, log, quickValues, onLog, onOpenEntry }: RowControlProps) {
+export function RowControl({
+  parameter,
+  log,
+  quickValues,
+  isInline,
+  onLog,
+  onOpenEntry,
+}: RowControlProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatEntryValue } = useFormatter();
@@ -48,6 +57,7 @@ export function RowControl({ parameter, log, quickValues, onLog, onOpenEntry }: 
       parameter={parameter}
       quickValues={{ kind, values }}
       selectedValue={latestValue?.numValue ?? latestValue?.textValue}
+      buttonStyle={isInline && styles.inlineButton}
       onSelect={onLog}
     >
       {(kind === 'amounts' || values.length < quickValues.values.length) && (
@@ -62,6 +72,8 @@ export function RowControl({ parameter, log, quickValues, onLog, onOpenEntry }: 
 }
 
 const useStyles = createThemedStyles(palette => ({
+  // In Yoga, a child that grows expands a parent of automatic width over the whole row.
+  inlineButton: { flexGrow: 0 },
   // As wide as the Yes and No buttons of neighbouring rows.
   field: {
     justifyContent: 'center',
