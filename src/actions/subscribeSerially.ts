@@ -14,6 +14,8 @@ export function subscribeSerially(store: Store, task: () => Promise<void>): () =
       return;
     }
     isRunning = true;
+    // The other listeners of this revision queue the screens' reads first.
+    await Promise.resolve().then(store.waitForQueuedTasks);
     while (isRunRequested) {
       isRunRequested = false;
       await task().catch(error => console.warn('A store subscriber failed', error));

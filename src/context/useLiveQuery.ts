@@ -26,6 +26,7 @@ export function useLiveQuery<Data>(query: DbTask<Data>): LiveQuery<Data> {
     hasFailed: false,
   });
   const loadedRun = useRef<{ query: DbTask<Data>; revision: number } | null>(null);
+  const lastRun = useRef(Promise.resolve());
 
   // A layout effect starts the query before the first paint, so SQLite works during it.
   useLayoutEffect(() => {
@@ -34,8 +35,7 @@ export function useLiveQuery<Data>(query: DbTask<Data>): LiveQuery<Data> {
     }
     let isSubscribed = true;
 
-    async function runQuery(): Promise<void> {
-      const revision = store.getRevision();
+    async function runQuery(revision: number): Promise<void> {
       try {
         await store.read(async db => {
           if (!isSubscribed || revision !== store.getRevision()) {
@@ -56,10 +56,16 @@ export function useLiveQuery<Data>(query: DbTask<Data>): LiveQuery<Data> {
       }
     }
 
-    if (loadedRun.current?.query !== query || loadedRun.current.revision !== store.getRevision()) {
-      runQuery();
+    /** One run at a time, so that a run which is superseded while it waits reads nothing. */
+    function enqueueRun(): void {
+      const revision = store.getRevision();
+      lastRun.current = lastRun.current.then(() => runQuery(revision));
     }
-    const unsubscribe = store.subscribe(runQuery);
+
+    if (loadedRun.current?.query !== query || loadedRun.current.revision !== store.getRevision()) {
+      enqueueRun();
+    }
+    const unsubscribe = store.subscribe(enqueueRun);
     return () => {
       isSubscribed = false;
       unsubscribe();

@@ -1,7 +1,7 @@
-import { VALUE_SCALE } from '../domain/decimal';
 import type { SqlExecutor } from '../services/sql';
-import type { DayRange, DaySummary, Summary } from '../types';
-import { PARAMETER_KEY_SQL } from './entries';
+import type { DayRange, DaySummary } from '../types';
+import { decodeValue, PARAMETER_KEY_SQL } from './entries';
+import { selectTuples } from './selectTuples';
 
 const SUM_RADIX = 10_000_000;
 
@@ -17,7 +17,34 @@ export function combineSplitSum({ sumHigh, sumLow }: SplitSum): bigint {
   return BigInt(sumHigh ?? 0) * BigInt(SUM_RADIX) + BigInt(sumLow ?? 0);
 }
 
-type DayRow = Pick<DaySummary, 'day' | 'count' | 'min' | 'max'> & SplitSum & Summary['latest'];
+type DayTuple = [
+  day: number,
+  count: number,
+  sumHigh: number | null,
+  sumLow: number | null,
+  scaledMin: number | null,
+  scaledMax: number | null,
+  latestInstantMs: number,
+  latestSequence: number,
+  latestScaledValue: number | null,
+  latestTextValue: string | null,
+];
+
+function decodeDaySummary(tuple: DayTuple): DaySummary {
+  return {
+    day: tuple[0],
+    count: tuple[1],
+    scaledSum: combineSplitSum({ sumHigh: tuple[2], sumLow: tuple[3] }),
+    min: decodeValue(tuple[4]),
+    max: decodeValue(tuple[5]),
+    latest: {
+      instantMs: tuple[6],
+      sequence: tuple[7],
+      numValue: decodeValue(tuple[8]),
+      textValue: tuple[9],
+    },
+  };
+}
 
 /** One summary for each day of `range` that has entries, in ascending order. */
 export async function listDaySummaries(
@@ -25,11 +52,13 @@ export async function listDaySummaries(
   parameterId: string,
   range: DayRange,
 ): Promise<DaySummary[]> {
-  const rows = await db.execute<DayRow>(
-    `SELECT d.*, e.sequence, e.scaledValue / ${VALUE_SCALE}.0 AS numValue, e.textValue
+  const tuples = await selectTuples<DayTuple>(
+    db,
+    'day, count, sumHigh, sumLow, min, max, instantMs, sequence, scaledValue, textValue',
+    `SELECT d.*, e.sequence, e.scaledValue, e.textValue
      FROM (
        SELECT day, count(*) AS count, ${SPLIT_SUM_SQL}, max(instantMs) AS instantMs,
-         min(scaledValue) / ${VALUE_SCALE}.0 AS min, max(scaledValue) / ${VALUE_SCALE}.0 AS max
+         min(scaledValue) AS min, max(scaledValue) AS max
        FROM entries INDEXED BY entriesByDay
        WHERE parameterKey = ${PARAMETER_KEY_SQL} AND day BETWEEN ?2 AND ?3
        GROUP BY day
@@ -40,17 +69,5 @@ export async function listDaySummaries(
      ORDER BY d.day`,
     [parameterId, range.startDay, range.endDay],
   );
-  return rows.map(row => ({
-    day: row.day,
-    count: row.count,
-    scaledSum: combineSplitSum(row),
-    min: row.min,
-    max: row.max,
-    latest: {
-      instantMs: row.instantMs,
-      sequence: row.sequence,
-      numValue: row.numValue,
-      textValue: row.textValue,
-    },
-  }));
+  return tuples.map(decodeDaySummary);
 }

@@ -3,6 +3,7 @@ import { ALL_DAYS } from '../domain/periods';
 import { MS_PER_DAY } from '../domain/time';
 import type { SqlExecutor, SqlValue } from '../services/sql';
 import type { DayNumber, DayRange, Entry } from '../types';
+import { selectTuples } from './selectTuples';
 
 /** An SQL expression for the `parameterKey` of the parameter id bound as `?1`. */
 export const PARAMETER_KEY_SQL = '(SELECT parameterKey FROM parameters WHERE id = ?1)';
@@ -10,7 +11,41 @@ export const PARAMETER_KEY_SQL = '(SELECT parameterKey FROM parameters WHERE id 
 // Upper bound on the distance between an entry's day and its instant: UTC offset plus day start.
 const MAX_DAY_SHIFT = 3;
 
-export type EntryCursor = Pick<Entry, 'instantMs' | 'sequence'>;
+type EntryTuple = [
+  id: string,
+  parameterId: string,
+  instantMs: number,
+  offsetMinutes: number,
+  dateOnly: number,
+  scaledValue: number | null,
+  textValue: string | null,
+  note: string | null,
+  createdAt: number,
+  updatedAt: number,
+  day: number,
+  sequence: number,
+];
+
+export function decodeValue(scaledValue: number | null): number | null {
+  return scaledValue === null ? null : scaledValue / VALUE_SCALE;
+}
+
+function decodeEntry(tuple: EntryTuple): Entry {
+  return {
+    id: tuple[0],
+    parameterId: tuple[1],
+    instantMs: tuple[2],
+    offsetMinutes: tuple[3],
+    dateOnly: tuple[4] === 1,
+    numValue: decodeValue(tuple[5]),
+    textValue: tuple[6],
+    note: tuple[7],
+    createdAt: tuple[8],
+    updatedAt: tuple[9],
+    day: tuple[10],
+    sequence: tuple[11],
+  };
+}
 
 /** Selects whole entries. `clauses` starts at FROM and aliases entries as `e` and parameters as `p`. */
 export async function selectEntries(
@@ -18,14 +53,14 @@ export async function selectEntries(
   clauses: string,
   params: readonly SqlValue[] = [],
 ): Promise<Entry[]> {
-  const rows = await db.execute<Omit<Entry, 'dateOnly'> & { dateOnly: number }>(
-    `SELECT e.id, p.id AS parameterId, e.instantMs, e.offsetMinutes, e.hour IS NULL AS dateOnly,
-       e.scaledValue / ${VALUE_SCALE}.0 AS numValue, e.textValue, e.note, e.createdAt, e.updatedAt,
-       e.day, e.sequence
-     ${clauses}`,
+  const tuples = await selectTuples<EntryTuple>(
+    db,
+    `id, parameterId, instantMs, offsetMinutes, hour IS NULL, scaledValue, textValue, note,
+     createdAt, updatedAt, day, sequence`,
+    `SELECT e.*, p.id AS parameterId ${clauses}`,
     params,
   );
-  return rows.map(row => ({ ...row, dateOnly: row.dateOnly === 1 }));
+  return tuples.map(decodeEntry);
 }
 
 export async function findEntry(db: SqlExecutor, entryId: string): Promise<Entry | null> {
@@ -40,37 +75,27 @@ export async function findEntry(db: SqlExecutor, entryId: string): Promise<Entry
 interface EntryListOptions {
   range?: DayRange;
   limit: number;
-  before?: EntryCursor;
   /** The number of matching entries to skip. */
   offset?: number;
 }
 
-/** Up to `limit` entries of one parameter, newest first, that are older than `before`. */
+/** Up to `limit` entries of one parameter, newest first. */
 export function listEntries(
   db: SqlExecutor,
   parameterId: string,
-  { range = ALL_DAYS, limit, before, offset = 0 }: EntryListOptions,
+  { range = ALL_DAYS, limit, offset = 0 }: EntryListOptions,
 ): Promise<Entry[]> {
-  const cursor = before ?? { instantMs: (range.endDay + MAX_DAY_SHIFT) * MS_PER_DAY, sequence: 0 };
   const minInstantMs = (range.startDay - MAX_DAY_SHIFT) * MS_PER_DAY;
+  const maxInstantMs = (range.endDay + MAX_DAY_SHIFT) * MS_PER_DAY;
   // An instant well inside the range needs no `day`, so skipped entries are read from the index alone.
   return selectEntries(
     db,
     `FROM parameters p CROSS JOIN entries e INDEXED BY entriesByInstant USING (parameterKey)
-     WHERE p.id = ?1 AND e.instantMs BETWEEN ?2 AND ?3 AND (e.instantMs < ?3 OR e.sequence < ?4)
-       AND (e.instantMs / ${MS_PER_DAY} BETWEEN ?5 + ${MAX_DAY_SHIFT} AND ?6 - ${MAX_DAY_SHIFT}
-         OR e.day BETWEEN ?5 AND ?6)
-     ORDER BY e.instantMs DESC, e.sequence DESC LIMIT ?7 OFFSET ?8`,
-    [
-      parameterId,
-      minInstantMs,
-      cursor.instantMs,
-      cursor.sequence,
-      range.startDay,
-      range.endDay,
-      limit,
-      offset,
-    ],
+     WHERE p.id = ?1 AND e.instantMs BETWEEN ?2 AND ?3
+       AND (e.instantMs / ${MS_PER_DAY} BETWEEN ?4 + ${MAX_DAY_SHIFT} AND ?5 - ${MAX_DAY_SHIFT}
+         OR e.day BETWEEN ?4 AND ?5)
+     ORDER BY e.instantMs DESC, e.sequence DESC LIMIT ?6 OFFSET ?7`,
+    [parameterId, minInstantMs, maxInstantMs, range.startDay, range.endDay, limit, offset],
   );
 }
 

@@ -1,53 +1,10 @@
-import { VALUE_SCALE } from '../domain/decimal';
-import type { SqlExecutor, SqlValue } from '../services/sql';
+import type { SqlExecutor } from '../services/sql';
 import type { DayRange, Entry } from '../types';
+import { selectEntries } from './entries';
 
 const PAGE_SIZE = 2500;
 
 type PageHandler = (entries: Entry[]) => Promise<void>;
-
-type EntryTuple = [
-  id: string,
-  parameterId: string,
-  instantMs: number,
-  offsetMinutes: number,
-  dateOnly: number,
-  scaledValue: number | null,
-  textValue: string | null,
-  note: string | null,
-  createdAt: number,
-  updatedAt: number,
-  day: number,
-  sequence: number,
-];
-
-function decodeEntry(tuple: EntryTuple): Entry {
-  return {
-    id: tuple[0],
-    parameterId: tuple[1],
-    instantMs: tuple[2],
-    offsetMinutes: tuple[3],
-    dateOnly: tuple[4] === 1,
-    numValue: tuple[5] === null ? null : tuple[5] / VALUE_SCALE,
-    textValue: tuple[6],
-    note: tuple[7],
-    createdAt: tuple[8],
-    updatedAt: tuple[9],
-    day: tuple[10],
-    sequence: tuple[11],
-  };
-}
-
-/** Like `selectEntries`, but as one JSON value, because drivers are slow to return single values. */
-async function selectPage(db: SqlExecutor, clauses: string, params: SqlValue[]): Promise<Entry[]> {
-  const [row] = await db.execute<{ page: string }>(
-    `SELECT json_group_array(json_array(id, parameterId, instantMs, offsetMinutes, hour IS NULL,
-       scaledValue, textValue, note, createdAt, updatedAt, day, sequence)) AS page
-     FROM (SELECT e.*, p.id AS parameterId ${clauses} LIMIT ${PAGE_SIZE})`,
-    params,
-  );
-  return (JSON.parse(row?.page ?? '[]') as EntryTuple[]).map(decodeEntry);
-}
 
 /** SQLite reads the next page while `onPage` handles the current one. */
 async function readPages(
@@ -64,10 +21,10 @@ async function readPages(
 export function readAllEntryPages(db: SqlExecutor, onPage: PageHandler): Promise<void> {
   return readPages(
     lastEntry =>
-      selectPage(
+      selectEntries(
         db,
         `FROM entries e CROSS JOIN parameters p USING (parameterKey)
-         WHERE e.sequence > ? ORDER BY e.sequence`,
+         WHERE e.sequence > ? ORDER BY e.sequence LIMIT ${PAGE_SIZE}`,
         [lastEntry?.sequence ?? 0],
       ),
     onPage,
@@ -84,11 +41,11 @@ export function readParameterEntryPages(
   const startCursor = { day: range.startDay, instantMs: Number.MIN_SAFE_INTEGER, sequence: 0 };
   return readPages(lastEntry => {
     const { day, instantMs, sequence } = lastEntry ?? startCursor;
-    return selectPage(
+    return selectEntries(
       db,
       `FROM parameters p CROSS JOIN entries e INDEXED BY entriesByDay USING (parameterKey)
        WHERE p.id = ? AND (e.day, e.instantMs, e.sequence) > (?, ?, ?) AND e.day <= ?
-       ORDER BY e.day, e.instantMs, e.sequence`,
+       ORDER BY e.day, e.instantMs, e.sequence LIMIT ${PAGE_SIZE}`,
       [parameterId, day, instantMs, sequence, range.endDay],
     );
   }, onPage);

@@ -4,7 +4,7 @@ import { runInTransaction } from './transaction';
 /** A task must use its `db` argument: awaiting `read` or `write` inside one deadlocks the queue. */
 export type DbTask<Result> = (db: SqlExecutor) => Promise<Result>;
 
-/** Runs tasks one at a time, so that each sees one committed state of the database. */
+/** Reads overlap each other and a write runs alone, so each task sees one committed state. */
 export interface Store {
   read<Result>(task: DbTask<Result>): Promise<Result>;
   /** Runs `task` in a transaction and increments the revision after the commit. */
@@ -14,27 +14,29 @@ export interface Store {
   /** Increments the revision when query results may have changed without a write. */
   invalidate(): void;
   getRevision(): number;
+  /** Resolves when the tasks queued so far have settled. */
+  waitForQueuedTasks(): Promise<void>;
   /** Calls `listener` on each new revision. Returns the function that unsubscribes it. */
   subscribe(listener: () => void): () => void;
 }
 
 export function createStore(connection: SqlConnection): Store {
   const listeners = new Set<() => void>();
-  let queueTail: Promise<unknown> = Promise.resolve();
+  let lastWriteSettled = Promise.resolve();
+  let allTasksSettled = Promise.resolve();
   let revision = 0;
 
-  function enqueueTask<Result>(task: DbTask<Result>): Promise<Result> {
-    const result = queueTail.then(() => task(connection));
-    // The caller receives the rejection through `result`; the queue only needs completion.
-    queueTail = result.then(
-      () => undefined,
-      () => undefined,
-    );
+  function enqueueTask<Result>(task: DbTask<Result>, predecessor: Promise<void>): Promise<Result> {
+    const result = predecessor.then(() => task(connection));
+    // The caller receives the outcome through `result`; the queue only needs completion.
+    allTasksSettled = Promise.allSettled([allTasksSettled, result]).then(() => undefined);
     return result;
   }
 
   function writeSilently<Result>(task: DbTask<Result>): Promise<Result> {
-    return enqueueTask(db => runInTransaction(db, () => task(db)));
+    const result = enqueueTask(db => runInTransaction(db, () => task(db)), allTasksSettled);
+    lastWriteSettled = allTasksSettled;
+    return result;
   }
 
   function invalidate(): void {
@@ -43,7 +45,7 @@ export function createStore(connection: SqlConnection): Store {
   }
 
   return {
-    read: enqueueTask,
+    read: task => enqueueTask(task, lastWriteSettled),
     async write(task) {
       const result = await writeSilently(task);
       invalidate();
@@ -52,6 +54,7 @@ export function createStore(connection: SqlConnection): Store {
     writeSilently,
     invalidate,
     getRevision: () => revision,
+    waitForQueuedTasks: () => allTasksSettled,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

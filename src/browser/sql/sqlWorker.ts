@@ -1,8 +1,8 @@
-import initSqlite, { type Database } from '@sqlite.org/sqlite-wasm';
+import initSqlite from '@sqlite.org/sqlite-wasm';
 import { DatabaseOpenError, type SqlRow } from '../../services/sql';
 import { acquireDatabaseLock, addTakeoverListener } from './databaseLock';
-import { executeStatement } from './executeStatement';
 import type { SqlCommand, SqlRequest, SqlWorkerMessage } from './protocol';
+import { createStatementExecutor, type StatementExecutor } from './statementExecutor';
 
 // Without preserveOnInitFailure, a failed open deletes the stored database.
 const POOL_OPTIONS = {
@@ -12,7 +12,7 @@ const POOL_OPTIONS = {
 };
 
 const sqliteModule = initSqlite();
-let connection: { database: Database; close(): void } | null = null;
+let connection: { execute: StatementExecutor; close(): void } | null = null;
 
 function postToPage(message: SqlWorkerMessage): void {
   self.postMessage(message);
@@ -25,8 +25,11 @@ async function openConnection(takeOver: boolean): Promise<void> {
     const pool = await (await sqliteModule).installOpfsSAHPoolVfs(POOL_OPTIONS);
     await pool.unpauseVfs();
     const database = new pool.OpfsSAHPoolDb('/daynotch.sqlite');
+    // The Web Lock already excludes other connections, so SQLite need not check the file before each
+    // statement. It then keeps the journal file, which must be truncated to hold no deleted data.
+    database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
     connection = {
-      database,
+      execute: createStatementExecutor(database),
       close() {
         // Closing rolls back an open transaction, so the next holder sees committed data only.
         database.close();
@@ -55,7 +58,7 @@ async function runCommand(command: SqlCommand): Promise<SqlRow[]> {
       if (!connection) {
         throw new DatabaseOpenError('inUse');
       }
-      return executeStatement(connection.database, command.sql, command.params);
+      return connection.execute(command.sql, command.params);
   }
 }
 

@@ -107,7 +107,7 @@ test('paging returns every entry once, newest first', async () => {
         let page;
         do {
           page = await store.read(db =>
-            listEntries(db, 'value', { range: RANGE, limit, before: listed.at(-1) }),
+            listEntries(db, 'value', { range: RANGE, limit, offset: listed.length }),
           );
           listed.push(...page);
         } while (page.length > 0);

@@ -19,6 +19,23 @@ test('a read that is queued during a write sees its committed result', async () 
   expect((await store.read(getSettings)).weekStart).toBe(6);
 });
 
+test('a read does not wait for an earlier read', async () => {
+  const store = await openStore(createMemorySqlDriver());
+  store.read(() => new Promise(() => {}));
+  expect((await store.read(getSettings)).weekStart).toBe(1);
+});
+
+test('a write waits for every earlier read', async () => {
+  const store = await openStore(createMemorySqlDriver());
+  const slowRead = store.read(async db => {
+    await new Promise(resolve => setTimeout(resolve));
+    return getSettings(db);
+  });
+  store.read(getSettings);
+  store.write(db => updateSettings(db, { weekStart: 6 }));
+  expect((await slowRead).weekStart).toBe(1);
+});
+
 test('a database from a newer version is refused and left unchanged', async () => {
   const driver = createMemorySqlDriver();
   await driver.connection.execute('PRAGMA user_version = 99');

@@ -1,5 +1,5 @@
 import { mkdir } from '@dr.pogodin/react-native-fs';
-import { executeStatement } from '../../browser/sql/executeStatement';
+import { createStatementExecutor } from '../../browser/sql/statementExecutor';
 import { openStore } from '../../db/openStore';
 import { getSettings } from '../../db/settings';
 import { runInTransaction } from '../../db/transaction';
@@ -27,7 +27,8 @@ function loadNativeDriver() {
 
 async function openBrowserExecutor() {
   const database = new globalThis.sqlite3.oo1.DB();
-  return { execute: async (sql, params = []) => executeStatement(database, sql, params) };
+  const executeStatement = createStatementExecutor(database);
+  return { execute: async (sql, params = []) => executeStatement(sql, params) };
 }
 
 beforeEach(() => {
