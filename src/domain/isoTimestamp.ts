@@ -10,7 +10,7 @@ import {
 } from './time';
 
 const ISO_TIMESTAMP =
-  /^(\d{4}-\d\d-\d\d)[T ]([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,3})\d*)?)?(?:Z|([+-])([01]\d)(?::?([0-5]\d))?)$/i;
+  /^(\d{4}-\d\d-\d\d)[T ]([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d+))?)?(?:Z|([+-])([01]\d)(?::?([0-5]\d))?)$/i;
 const TWO_DIGITS = Array.from({ length: 100 }, (_, index) => String(index).padStart(2, '0'));
 
 // A file has up to millions of timestamps on a few thousand dates, and `Date` is slow.
@@ -42,35 +42,32 @@ export function formatIsoInstant(instantMs: number): string {
   return `${formatWallClock(instantMs)}Z`;
 }
 
+/** `fraction` is the digits after the decimal mark; those below a millisecond are dropped. */
+export function getMsOfDay(hours: number, minutes = '0', seconds = '0', fraction = ''): number {
+  return (
+    hours * MS_PER_HOUR +
+    Number(minutes) * MS_PER_MINUTE +
+    Number(seconds) * 1000 +
+    Number(fraction.padEnd(3, '0').slice(0, 3))
+  );
+}
+
+/** Minutes east of UTC. */
+export function parseUtcOffset(sign = '+', hours = '0', minutes = '0'): number {
+  const magnitude = Number(hours) * 60 + Number(minutes);
+  // Subtraction from zero avoids the negative zero that `-00:00` would give.
+  return sign === '-' ? 0 - magnitude : magnitude;
+}
+
 /** Returns `null` unless `text` is an existing ISO 8601 date and time with `Z` or a UTC offset. */
 export function tryParseIsoTimestamp(text: string): Timestamp | null {
-  const match = ISO_TIMESTAMP.exec(text);
-  if (!match) {
-    return null;
-  }
-  const [
-    ,
-    date = '',
-    hours,
-    minutes,
-    seconds = 0,
-    fraction = '0',
-    sign,
-    zoneHours = 0,
-    zoneMinutes = 0,
-  ] = match;
+  const [, date = '', hours, minutes, seconds, fraction, sign, zoneHours, zoneMinutes] =
+    ISO_TIMESTAMP.exec(text) ?? [];
   const day = tryParseDate(date);
   if (day === null) {
     return null;
   }
-  const offsetMagnitude = Number(zoneHours) * 60 + Number(zoneMinutes);
-  // Subtraction from zero avoids the negative zero that `-00:00` would give.
-  const offsetMinutes = sign === '-' ? 0 - offsetMagnitude : offsetMagnitude;
-  const wallClockMs =
-    day * MS_PER_DAY +
-    Number(hours) * MS_PER_HOUR +
-    Number(minutes) * MS_PER_MINUTE +
-    Number(seconds) * 1000 +
-    Number(fraction.padEnd(3, '0'));
+  const offsetMinutes = parseUtcOffset(sign, zoneHours, zoneMinutes);
+  const wallClockMs = day * MS_PER_DAY + getMsOfDay(Number(hours), minutes, seconds, fraction);
   return { instantMs: wallClockMs - offsetMinutes * MS_PER_MINUTE, offsetMinutes };
 }

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import type { DayNumber, IsoDate, Timestamp, TimeZone, Weekday } from '../types';
 
 // "Wall-clock milliseconds" encode a local date and time as if it were UTC.
@@ -66,7 +67,7 @@ export function formatIsoDate(day: DayNumber): IsoDate {
 
 /** Returns `null` unless `text` is an existing date in the form `yyyy-MM-dd`. */
 export function tryParseIsoDate(text: string): DayNumber | null {
-  const day = Date.parse(`${text}T00:00:00Z`) / MS_PER_DAY;
+  const day = parseISO(`${text}T00:00:00Z`).getTime() / MS_PER_DAY;
   return Number.isInteger(day) && formatIsoDate(day) === text ? day : null;
 }
 

@@ -6,18 +6,19 @@ import type { ImportPlan, PlannedEntry } from '../../domain/spreadsheet/types';
 import type { ImportResult } from '../../domain/transfer/importResult';
 import type { SqlExecutor } from '../../services/sql';
 import type { EntryRecord, Parameter } from '../../types';
-import type { ActionContext, Undo } from '../actionContext';
+import type { ActionContext } from '../actionContext';
 import { createIdSequence } from '../createId';
 import { insertParameter } from '../parameters';
 import { requireRecord } from '../requireRecord';
 import { importEntries } from '../transfer/importEntries';
-import type { TransferMonitor } from '../transfer/monitor';
+import { reportProgress, type TransferMonitor } from '../transfer/monitor';
 import { createCheckpoint } from './checkpoint';
 import { comparePlanWithStore, type SpreadsheetPreview } from './previewSpreadsheet';
 
 export interface CompletedImport {
   result: ImportResult;
-  undo: Undo;
+  /** Removes all of the import or, when it is cancelled, none. */
+  undo(monitor?: TransferMonitor): Promise<void>;
 }
 
 interface PendingEntry {
@@ -73,10 +74,13 @@ async function revertImport(
   db: SqlExecutor,
   entryIdBatches: string[][],
   createdParameters: Parameter[],
+  monitor: TransferMonitor,
 ): Promise<void> {
-  for (const entryIds of entryIdBatches) {
+  for (const [index, entryIds] of entryIdBatches.entries()) {
+    reportProgress(monitor, index / entryIdBatches.length);
     await deleteEntryRows(db, entryIds);
   }
+  reportProgress(monitor, 1);
   for (const { id } of createdParameters) {
     if ((await countEntries(db, id)) === 0) {
       await parameterTable.delete(db, id);
@@ -117,7 +121,8 @@ export function importSpreadsheet(
         archivedNames: preview.archivedNames,
         renames: [],
       },
-      undo: () => store.write(undoDb => revertImport(undoDb, entryIdBatches, createdParameters)),
+      undo: (undoMonitor = {}) =>
+        store.write(undoDb => revertImport(undoDb, entryIdBatches, createdParameters, undoMonitor)),
     };
   });
 }

@@ -22,14 +22,14 @@ export function pickSpreadsheet(
 ): Promise<SpreadsheetFile | null> {
   async function readFile(file: PickedFile): Promise<SpreadsheetFile> {
     const text = await readFileText(file, createPhaseMonitor(monitor, 0, 0.3)).catch(error => {
-      const isBinary = error instanceof FileError && error.problem.code === 'notUtf8';
-      throw isBinary ? createBinaryFileError(file.name) : error;
+      const isUndecodable = error instanceof FileError && error.problem.code !== 'unreadable';
+      throw isUndecodable ? createBinaryFileError(file.name) : error;
     });
     const checkpoint = createCheckpoint(
       createPhaseMonitor(monitor, 0.3, 1),
       context.services.clock,
     );
-    return { name: file.name, table: await parseTable(file.name, text, checkpoint) };
+    return { name: file.name, table: await parseTable(text, checkpoint) };
   }
   return pickAndReadFile(context, readFile, MAX_SPREADSHEET_MEGABYTES);
 }

@@ -41,17 +41,13 @@ export function createBinaryFileError(fileName: string): SpreadsheetFileError {
   return new SpreadsheetFileError(isOtherFormat ? 'otherFormat' : 'notUtf8');
 }
 
-/** Rejects the text files that are picked in place of a CSV. */
-export function assertDelimitedText(fileName: string, text: string): void {
+/** Rejects a file that is valid UTF-8 but no CSV. */
+export function assertDelimitedText(text: string): void {
   const prefix = text.trimStart().slice(0, SIGNATURE_LENGTH);
-  // UTF-16 without a BOM is valid UTF-8 with a U+0000 beside each ASCII character.
-  if (prefix.includes('\0')) {
-    throw createBinaryFileError(fileName);
-  }
   if (/^(?:\{\s*"|\[\s*[[{])/.test(prefix)) {
     throw new SpreadsheetFileError('json');
   }
-  if (/^(?:%PDF|<\?xml|<!doctype|<html|<table|\{\\rtf)/i.test(prefix)) {
+  if (prefix.includes('\0') || /^(?:%PDF|<\?xml|<!doctype|<html|<table|\{\\rtf)/i.test(prefix)) {
     throw new SpreadsheetFileError('otherFormat');
   }
 }

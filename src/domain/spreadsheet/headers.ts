@@ -1,6 +1,9 @@
 import type { DurationUnit } from './cells/durationCell';
 import { convertFullWidth, createWordSet, foldText } from './cells/words';
 
+const MEASURE_WORDS =
+  'parameter metric measure measurement variable tracker habit indicator messgröße mesure';
+
 const HEADER_WORDS = {
   // "Día" is absent because it folds to the DIA of a blood pressure log.
   date: createWordSet(`date day datetime timestamp when epoch unix unixtime datum tag dag dato jour
@@ -17,17 +20,20 @@ const HEADER_WORDS = {
     kommentar bemerkung bemerkungen anmerkung commentaire commentaires remarque remarques nota notas
     comentario comentarios observaciones observações commento opmerking opmerkingen notitie
     anteckning uwagi заметка комментарий メモ 备注`),
-  name: createWordSet(`parameter name metric measure measurement variable tracker habit type
-    category indicator item messgröße typ mesure tipo`),
+  measure: createWordSet(MEASURE_WORDS),
+  /** Columns that may name the measure, but also a person or a group of measures. */
+  name: createWordSet(`${MEASURE_WORDS} name type category item typ tipo`),
   value: createWordSet(`value amount quantity qty reading result wert messwert valeur valor valore
     waarde värde wartość значение`),
   unit: createWordSet('unit units einheit unité unidad unidade unità eenheid enhet'),
   /** Columns that number or locate the rows and measure nothing. */
   bookkeeping:
-    createWordSet(`id uuid nr day weekday dayofweek dow week month year wochentag monat jahr
-    timezone tz offset lat lng lon latitude longitude`),
+    createWordSet(`id uuid nr index day weekday dayofweek dow week month year wochentag monat jahr
+    timezone tz offset timeoffset lat lng lon latitude longitude device serialnumber`),
   rating: createWordSet('mood rating stars quality stimmung laune bewertung humeur ánimo umore'),
-  distance: createWordSet('distance km mi miles pace laps strecke distanz distancia afstand'),
+  /** Beside these, "Time" may be how long the activity took. */
+  timedActivity: createWordSet(`distance km mi miles meters metres pace speed laps lengths run race
+    swim ride pos position pb strecke distanz distancia afstand`),
   /** Quantities whose entries add up over a period. */
   cumulative: createWordSet('steps distance calories kcal reps floors schritte strecke pas pasos'),
 };

@@ -102,7 +102,7 @@ function parseStatedTime(
     const unixMs = parseUnixTime(dateText);
     return unixMs === null
       ? { lineNumber, cause: dateText === '' ? 'missingDate' : 'invalidDate', text: dateText }
-      : { wallClockMs: unixMs, offset: 'utc', hasTime: true };
+      : { wallClockMs: unixMs, offset: 0, hasTime: true };
   }
   if (timeText === '') {
     return { wallClockMs: dateMs, offset: null, hasTime: dateMs % MS_PER_DAY !== 0 };
@@ -122,11 +122,10 @@ function resolveTime(
   if (offset === null) {
     return resolveWallClock(wallClockMs, zone);
   }
-  if (offset === 'utc' && !keepsUtc) {
+  if (offset === 0 && !keepsUtc) {
     return createTimestamp(wallClockMs, zone);
   }
-  const offsetMinutes = offset === 'utc' ? 0 : offset;
-  return { instantMs: wallClockMs - offsetMinutes * MS_PER_MINUTE, offsetMinutes };
+  return { instantMs: wallClockMs - offset * MS_PER_MINUTE, offsetMinutes: offset };
 }
 
 /** For each row of `sheet`, its time or the reason why it has none. */
@@ -158,7 +157,9 @@ export async function readRowTimes(
   const hasOnlyDates =
     !sheet.hasExactTimestamps &&
     statedTimes.every(time => 'cause' in time || time.wallClockMs % MS_PER_DAY === 0);
-  const keepsUtc = sheet.hasExactTimestamps || hasOnlyDates;
+  // Beside other offsets, zero is a local one too, such as London's in winter.
+  const hasLocalOffsets = statedTimes.some(time => 'offset' in time && Boolean(time.offset));
+  const keepsUtc = sheet.hasExactTimestamps || hasOnlyDates || hasLocalOffsets;
   const zone = createCachedZone(context.zone);
   const rowTimes: (RowTime | LineProblem)[] = [];
   await forEachInBatches(statedTimes, checkpoint, time => {

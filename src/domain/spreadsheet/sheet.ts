@@ -2,6 +2,7 @@ import { type DateOrder, isDateText } from './cells/dateCell';
 import { isPlaceholder, isSummaryLabel } from './cells/words';
 import { type Checkpoint, forEachInBatches } from './checkpoint';
 import { MAX_COLUMN_COUNT, SpreadsheetFileError } from './fileError';
+import { isHeaderOf } from './headers';
 import { detectLayouts } from './layout/generalLayout';
 import type { Layout, LayoutContext } from './layout/layout';
 import { type Section, splitIntoSections } from './layout/sections';
@@ -20,13 +21,26 @@ export interface Sheet {
 
 const TRANSPOSITION_SAMPLE_SIZE = 10;
 
-function findLineProblem(row: TableRow, dateText: string, columnCount: number): LineProblem | null {
+/** The cell that an unquoted delimiter, as in 72,5, has shifted past the header or into the note. */
+function findExtraCell(cells: string[], headers: string[]): string | undefined {
+  if (cells.length <= headers.length) {
+    return undefined;
+  }
+  const [lastCell = '', ...extraCells] = cells.slice(headers.length - 1);
+  const isShiftedIntoNote = /^\d{1,3}$/.test(lastCell) && isHeaderOf('note', headers.at(-1) ?? '');
+  return extraCells.find(Boolean) ?? (isShiftedIntoNote ? lastCell : undefined);
+}
+
+function findLineProblem(row: TableRow, dateText: string, headers: string[]): LineProblem | null {
   const { lineNumber, cells } = row;
   if (row.hasQuoteError) {
     return { lineNumber, cause: 'unbalancedQuote', text: '' };
   }
-  // An unquoted delimiter, as in 72,5, has shifted the cells after it.
-  const extraCell = cells.length > columnCount && cells.slice(columnCount).find(Boolean);
+  // A line with another delimiter has no values, so it would pass for a heading.
+  if (cells.length === 1 && /\d[,;\t]\S/.test(cells.join())) {
+    return { lineNumber, cause: 'otherDelimiter', text: '' };
+  }
+  const extraCell = findExtraCell(cells, headers);
   if (extraCell) {
     return { lineNumber, cause: 'extraCells', text: extraCell };
   }
@@ -64,7 +78,7 @@ async function appendSection(
   await forEachInBatches(section.rows, checkpoint, row => {
     const dateText = layout.getDateText(row.cells);
     const timeText = layout.getTimeText?.(row.cells) ?? '';
-    const problem = findLineProblem(row, dateText, section.headers.length);
+    const problem = findLineProblem(row, dateText, section.headers);
     hasValues = false;
     if (!problem) {
       layout.sources.forEach(source => source(row.cells, addCell));

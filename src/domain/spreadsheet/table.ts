@@ -1,8 +1,9 @@
 import { greatest } from 'd3-array';
 import Papa from 'papaparse';
-import { isDateText } from './cells/dateCell';
+import { isDateText, parseDateFields } from './cells/dateCell';
 import type { ProgressCheckpoint } from './checkpoint';
 import { assertDelimitedText, MAX_LINE_COUNT, SpreadsheetFileError } from './fileError';
+import { hasHeaderWord } from './headers';
 
 export interface TableRow {
   /** The line of the file on which the row starts, counted from 1. */
@@ -41,7 +42,9 @@ function detectDelimiter(text: string): string {
   const sample = text.trimStart().slice(0, DELIMITER_SAMPLE_LENGTH);
   const scoreDelimiter = (delimiter: string) => {
     const { data } = Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: 100 });
-    const splitRows = data.filter(cells => cells.length > 1);
+    const splitRows = data
+      .map(cells => splitQuotedLine(cells, delimiter))
+      .filter(cells => cells.length > 1);
     const datedRows = splitRows.filter(cells => cells.some(cell => isDateText(cell.trim())));
     return splitRows.length + datedRows.length;
   };
@@ -57,6 +60,17 @@ function removePaddingBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(quotedCell, '$1$2');
 }
 
+/** A spreadsheet program that expects another delimiter saves a line as one quoted cell. */
+function splitQuotedLine(cells: string[], delimiter: string): string[] {
+  const [line = ''] = cells;
+  if (cells.length > 1 || !line.includes(delimiter) || parseDateFields(line)) {
+    return cells;
+  }
+  const [innerCells = []] = Papa.parse<string[]>(line, { delimiter, newline: '\n' }).data;
+  const isRow = innerCells.some(cell => isDateText(cell) || hasHeaderWord('date', cell));
+  return isRow ? innerCells : cells;
+}
+
 function parseRecords(text: string, delimiter: string): CsvRecord[] {
   const records: CsvRecord[] = [];
   let startIndex = 0;
@@ -67,7 +81,7 @@ function parseRecords(text: string, delimiter: string): CsvRecord[] {
       if (meta.cursor > startIndex) {
         records.push({
           text: text.slice(startIndex, meta.cursor),
-          cells: data.map(cell => cell.trim()),
+          cells: splitQuotedLine(data, delimiter).map(cell => cell.trim()),
           hasQuoteError: errors.length > 0,
         });
       }
@@ -95,12 +109,8 @@ function parseChunk(text: string, startIndex: number, delimiter: string): CsvRec
 }
 
 /** Splits the text of a CSV or TSV file into its non-empty rows. */
-export async function parseTable(
-  fileName: string,
-  fileText: string,
-  checkpoint: ProgressCheckpoint,
-): Promise<Table> {
-  assertDelimitedText(fileName, fileText);
+export async function parseTable(fileText: string, checkpoint: ProgressCheckpoint): Promise<Table> {
+  assertDelimitedText(fileText);
   // Concatenated files have a BOM at each start.
   const normalizedText = fileText.replace(/\r\n?/g, '\n').replace(/^\uFEFF+/gm, '');
   if (countLineEnds(normalizedText) > MAX_LINE_COUNT) {

@@ -36,7 +36,7 @@ export interface SheetColumn extends ColumnSpec {
 
 /** Each cause has a message under the same key in the `spreadsheet.causes` strings. */
 export type ProblemCause =
-  | ('unbalancedQuote' | 'extraCells' | 'summaryRow')
+  | ('unbalancedQuote' | 'otherDelimiter' | 'extraCells' | 'summaryRow')
   | ('missingDate' | 'invalidDate' | 'invalidTime')
   | ('invalidNumber' | 'invalidDuration' | 'invalidBoolean' | 'invalidRating')
   | ('numberTooLarge' | 'otherUnit');

@@ -6,7 +6,11 @@ export const spreadsheet = {
   chooseAnotherFile: 'Choose another file',
   showMore: 'Show more ({{total}} left)',
   undone: 'Import undone',
-  progress: { reading: 'Reading the file', importing: 'Importing spreadsheet' },
+  progress: {
+    reading: 'Reading the file',
+    importing: 'Importing spreadsheet',
+    undoing: 'Undoing the import',
+  },
   start: {
     title: 'Bring your history',
     message: 'Choose a CSV or TSV file. You’ll see how it is read before anything is saved.',
@@ -152,6 +156,7 @@ export const spreadsheet = {
   },
   causes: {
     unbalancedQuote: 'A quotation mark is unclosed or out of place',
+    otherDelimiter: 'Its cells aren’t separated like those of the other lines',
     extraCells: 'More cells than the header has: “{{text}}” is left over',
     summaryRow: '“{{text}}” is a summary, not an entry',
     missingDate: 'The date is missing',

@@ -12,7 +12,6 @@ import { SheetPortal } from '../../components/sheets/SheetPortal';
 import { useFormatter } from '../../context/formatter';
 import { useShowToast } from '../../context/toast';
 import { useGoBack } from '../../context/useGoBack';
-import { useRunAction } from '../../context/useRunAction';
 import { listOpenQuestions } from '../../domain/spreadsheet/questions';
 import { ImportResultSheet } from '../shared/transfer/ImportResultSheet';
 import { TransferProgressSheet } from '../shared/transfer/TransferProgressSheet';
@@ -48,12 +47,11 @@ function NextStepButton({ preview, onPickFile, onImport }: NextStepButtonProps) 
 export function SpreadsheetImportPage() {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const runAction = useRunAction();
   const showToast = useShowToast();
   const { openFile, fileError, transfer, pickFile, changeChoices } = useSpreadsheetPreview();
   const importTransfer = useTransfer();
+  const undoTransfer = useTransfer();
   const [completedImport, setCompletedImport] = useState<CompletedImport | null>(null);
-  const [isUndoing, setIsUndoing] = useState(false);
 
   async function importPreview(preview: SpreadsheetPreview): Promise<void> {
     const isPreviewOutdated = transfer.progress !== null;
@@ -67,13 +65,11 @@ export function SpreadsheetImportPage() {
   }
 
   async function undoImport({ undo }: CompletedImport): Promise<void> {
-    setIsUndoing(true);
-    await runAction(async () => {
-      await undo();
+    await undoTransfer.run(async (_context, monitor) => {
+      await undo(monitor);
       setCompletedImport(null);
       showToast({ message: t('spreadsheet.undone') });
     });
-    setIsUndoing(false);
   }
 
   return (
@@ -105,7 +101,8 @@ export function SpreadsheetImportPage() {
         title={t('spreadsheet.progress.importing')}
         transfer={importTransfer}
       />
-      {completedImport && (
+      <TransferProgressSheet title={t('spreadsheet.progress.undoing')} transfer={undoTransfer} />
+      {completedImport && undoTransfer.progress === null && (
         <SheetPortal>
           <ImportResultSheet
             result={completedImport.result}
@@ -114,7 +111,6 @@ export function SpreadsheetImportPage() {
                 label={t('common.undo')}
                 variant="text"
                 icon="restore"
-                isBusy={isUndoing}
                 onPress={() => undoImport(completedImport)}
               />
             }

@@ -3,6 +3,7 @@ import { dashboardCardTable, parameterTable } from '../../../db/tables';
 import { getValueKind } from '../../../domain/spreadsheet/values/valueKind';
 import { parseIsoDate } from '../../../domain/time';
 import { createTestContext } from '../../../test-utils/testContext';
+import { exportBackupText, importBackupText } from '../../../test-utils/transfer';
 import { addEntries } from '../../entries';
 import { exportCsv } from '../../transfer/exportCsv';
 import { TransferCancelledError } from '../../transfer/monitor';
@@ -197,6 +198,26 @@ describe('our own CSV export', () => {
   });
 });
 
+test('a backup restores what a sheet with extreme dates, values and texts added', async () => {
+  const source = await createTestContext();
+  const longText = '🙂 '.repeat(300);
+  await importText(
+    source,
+    [
+      `Date,Water level (m\0),${'🙂'.repeat(41)},Sleep,Place,\0,Note`,
+      `1800-01-01 00:00,999999999,${longText},-277777:00:00,${longText}a,1e-9,\0`,
+      `2099-12-31 24:00-14:59,-999999999,\0,0:00:00.4,${longText}b,-0,${longText}`,
+      '9999999999999,0.00005,=1,0:00:01,a\0b,2,"a\r\nb"',
+    ].join('\n'),
+  );
+  const destination = await createTestContext();
+
+  const result = await importBackupText(destination, await exportBackupText(source));
+
+  expect(result.entries.added).toBe(14);
+  expect(await listEntryContents(destination)).toEqual(await listEntryContents(source));
+});
+
 test('parameters over the free limit arrive archived with their entries', async () => {
   const parameters = Array.from({ length: 9 }, (_, index) => ({ name: `Stored ${index}` }));
   const context = await createTestContext({ parameters });
@@ -230,6 +251,15 @@ describe('undo', () => {
     expect(await countRecords(context)).toEqual({ entries: 1, parameters: 1, cards: 1 });
   });
 
+  test('removes nothing when it is cancelled', async () => {
+    const context = await createTestContext();
+    const { undo } = await importText(context, WATER_SHEET);
+    const controller = new AbortController();
+    const monitor = { signal: controller.signal, onProgress: () => controller.abort() };
+    await expect(undo(monitor)).rejects.toThrow(TransferCancelledError);
+    expect(await countRecords(context)).toEqual({ entries: 3, parameters: 1, cards: 1 });
+  });
+
   test('keeps a new parameter in which something has since been logged', async () => {
     const context = await createTestContext();
     const { undo } = await importText(context, WATER_SHEET);
@@ -243,6 +273,7 @@ describe('undo', () => {
 test.each([
   ['sheet.csv', Buffer.from('\uFEFFdate,weight', 'utf16le'), 'notUtf8'],
   ['sheet.csv', Buffer.from('Datum;Größe', 'latin1'), 'notUtf8'],
+  ['sheet.csv', Buffer.from('2024-03-05;70;café', 'latin1'), 'notUtf8'],
   ['sheet.xlsx', Buffer.from('PK\x03\x04\0\xFF', 'latin1'), 'workbook'],
   ['habits.zip', Buffer.from('PK\x03\x04\0\xFF', 'latin1'), 'archive'],
 ])('the bytes of %s are refused with their cause (%#)', async (fileName, bytes, reason) => {

@@ -38,6 +38,8 @@ test.each([
   ['2024-07-25T19:05:30.25-04:00', '2024-07-25T19:05:30.250-04:00'],
   ['Thu Jul 25 2024 19:05:00 GMT+0530 (India Standard Time)', '2024-07-25T19:05:00+05:30'],
   ['2024-07-25T23:05:00Z', '2024-07-26T01:05:00+02:00'],
+  ['2024-07-25 23:05:00+0000', '2024-07-26T01:05:00+02:00'],
+  ['Thu, 25 Jul 2024 23:05:00 GMT', '2024-07-26T01:05:00+02:00'],
   ['2024. 7. 25. 오후 7:05', '2024-07-25T19:05:00+02:00'],
   ['2024/7/25 上午12:05', '2024-07-25T00:05:00+02:00'],
   ['7:05 PM, 25/07/2024', '2024-07-25T19:05:00+02:00'],
@@ -49,6 +51,43 @@ test.each([
   ['2024-10-27 02:30', '2024-10-27T02:30:00+02:00'],
 ])('%s is %s in Berlin', async (date, expected) => {
   expect(listTimes(await planDates([date]))).toEqual([expected]);
+});
+
+test('an offset of zero beside other offsets is kept', async () => {
+  const dates = ['2024-01-25T23:05:00+00:00', '2024-07-25T23:05:00+01:00'];
+  expect(listTimes(await planDates(dates))).toEqual(dates);
+});
+
+test.each(['1024-03-06', '2204-03-06'])('reports the mistyped year of %s', async date => {
+  expect(listProblems(await planDates(['2024-03-05', date]))).toEqual([[3, 'invalidDate']]);
+});
+
+test.each([
+  ['3/14/2024', ['dateColumn']],
+  ['2024-03-15', []],
+])('a timestamp of 15 March beside the date %s opens the questions %j', async (date, expected) => {
+  const plan = await planText(`Timestamp,Date,Weight\n3/15/2024 7:12:45,${date},70`);
+  expect(listOpenTopics(plan)).toEqual(expected);
+});
+
+test.each([
+  'Run date,Pos,Time\n2024-03-16,120,22:10',
+  'Date,Score,Time\n2024-03-16,7,12:10\n2024-03-17,8,24:45',
+])('asks whether Time is a duration in %j', async text => {
+  expect(listOpenTopics(await planText(text))).toEqual(['timeRole']);
+});
+
+describe('minutes and seconds that a spreadsheet program has saved as hours', () => {
+  const text = 'Date,5k\n2024-03-05,25:10:00\n2024-03-06,19:59:00\n2024-03-07,1:02:00';
+
+  test('are a question', async () => {
+    expect(listOpenTopics(await planText(text))).toEqual(['durationUnit']);
+  });
+
+  test('can be restored', async () => {
+    const plan = await planText(text, { answers: { durationUnit: 'minutes' } });
+    expect(getValues(plan)).toEqual({ '5k': [1510, 1199, 3720] });
+  });
 });
 
 test('a weekday that abbreviates like a month is not taken for one', async () => {

@@ -20,6 +20,10 @@ test.each([
     'a date of birth on each row',
     'Birth date,Date,Weight\n1980-01-02,2024-03-05,70.5\n1980-01-02,2024-03-06,71',
   ],
+  ['a row that repeats the units', 'Date,Weight (kg)\n,kg\n2024-03-05,70.5\n2024-03-06,71'],
+  ['a line saved as one cell', 'Date,Weight\n"2024-03-05,""70,5"""\n2024-03-06,71'],
+  ['every line saved as one cell', '"Date,Weight"\n"2024-03-05,70.5"\n"2024-03-06,71"'],
+  ['device columns', 'Index,Device,Date,Weight\n1,A1,2024-03-05,70.5\n2,A1,2024-03-06,71'],
   ['a row per entry', 'Metric,Value,Date\nWeight,70.5,2024-03-05\nweight,71,2024-03-06'],
 ])('a file with %s reads like a clean one', async (_, text) => {
   const plan = await planText(text);
@@ -51,6 +55,22 @@ test.each([
     { Mass: [70], 'Mass (lb)': [160] },
   ],
   ['blood pressure in one cell', 'Date,BP\n2024-03-05,120/80', { 'BP SYS': [120], 'BP DIA': [80] }],
+  [
+    'blood pressure and pulse in one cell',
+    'BP,Taken\n120/80/60,2024-03-05',
+    { 'BP SYS': [120], 'BP DIA': [80], 'BP PUL': [60] },
+  ],
+  [
+    'a person beside the measure',
+    'Date,Name,Metric,Value\n2024-03-05,Jo,Weight,70',
+    { Weight: [70] },
+  ],
+  [
+    'a category beside the measure',
+    'Date,Category,Item,Value\n2024-03-05,Body,Weight,70\n2024-03-05,Body,Waist,88',
+    { Weight: [70], Waist: [88] },
+  ],
+  ['a currency of two characters', 'Data;Gasto\n2024-03-05;R$ 1.234,50', { Gasto: [1234.5] }],
   ['only notes', 'Date,Notes\n2024-03-05,A good day', { Notes: ['A good day'] }],
 ])('finds the parameters of a file with %s', async (_, text, expected) => {
   expect(getValues(await planText(text))).toEqual(expected);
@@ -67,6 +87,11 @@ test('tables that stand side by side keep their own dates', async () => {
   ]);
 });
 
+test('the value "Day" on an undated row starts no table', async () => {
+  const plan = await planText('Date,Shift,Hours\n2024-03-05,Night,8\n,Day,off\n2024-03-07,Day,7');
+  expect(getValues(plan).Hours).toEqual([8, 7]);
+});
+
 test('a repeated time column dates the values after it', async () => {
   const plan = await planText('Date,Time,SYS,Time,SYS\n2024-03-05,7:00,120,19:00,130');
   expect(listTimes(plan, 'SYS (2)')).toEqual(['2024-03-05T19:00:00+01:00']);
@@ -75,6 +100,8 @@ test('a repeated time column dates the values after it', async () => {
 test.each([
   ['2024-03-06,71,"unclosed', 'unbalancedQuote'],
   ['2024-03-06,71,5,shifted', 'extraCells'],
+  ['2024-03-06,71,5,', 'extraCells'],
+  ['2024-03-06;71;', 'otherDelimiter'],
   ['Total,142,', 'summaryRow'],
   [',71,', 'missingDate'],
 ])('the line %s is reported and the lines after it survive', async (line, cause) => {
@@ -98,7 +125,7 @@ test.each([
   ['empty', ' \n\n'],
   ['json', '{"schemaVersion": 1, "entries": []}'],
   ['otherFormat', '<?xml version="1.0"?>'],
-  ['notUtf8', 'D\0a\0t\0e\0'],
+  ['otherFormat', 'D\0a\0t\0e\0'],
   ['oneColumn', 'Weight\n70\n71'],
   ['noDateColumn', 'Date,Weight\nMarch 5,70'],
   ['datesInHeader', 'Habit,2024-03-01,2024-03-02,2024-03-03\nRun,x,,x'],

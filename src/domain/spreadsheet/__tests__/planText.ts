@@ -8,7 +8,7 @@ const checkpoint = async () => {};
 
 /** Plans the import of `text` in Berlin. `answers` is keyed by question topic. */
 export async function planText(text, { answers = {}, parameters = [], zone } = {}) {
-  const table = await parseTable('sheet.csv', text, checkpoint);
+  const table = await parseTable(text, checkpoint);
   const context = {
     parameters,
     zone: zone ?? createTestClock('2027-01-21T14:30:00+01:00', 'Europe/Berlin'),

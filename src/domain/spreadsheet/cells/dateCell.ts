@@ -1,9 +1,5 @@
-import { utc } from '@date-fns/utc';
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { parseISO } from 'date-fns/parseISO';
 import type { DayNumber } from '../../../types';
-import { memoize } from '../../memoize';
-import { MS_PER_DAY } from '../../time';
+import { MS_PER_DAY, tryParseIsoDate } from '../../time';
 import { findMonth, listWords } from './monthNames';
 import { moveMeridiemLast } from './timeCell';
 import { convertFullWidth, foldText } from './words';
@@ -24,10 +20,11 @@ const TIME_START = /(^|[\s,_@]|\dT)(?=\d{1,2}(?::\d|h\d\d|\s*[ap]\.?\s?m\b))/i;
 const DOTTED_TIME_START = /([-./]\d{2,4}\s)(?=\d{1,2}\.\d\d(?:\.\d\d)?$)/;
 // A word before or after the numbers is a weekday, or a marker such as "г." or "at".
 const NUMERIC_DATE =
-  /^(?:[\p{L}-]+[.,]*\s+)?(\d{1,4})(?:\s?[-/.年년]\s?|\s)(\d{1,2})(?:\s?[-/.月월]\s?|\s)(\d{1,4})[.,日일]?(?:\s*[(-]?\s?\p{L}*[.)]?)$/u;
+  /^(?:[\p{L}-]+[.,]*\s+)?(\d{4}|\d\d?)(?:\s?[-/.年년]\s?|\s)(\d{1,2})(?:\s?[-/.月월]\s?|\s)(\d{1,4})[.,日일]?(?:\s*[(-]?\s?\p{L}*[.)]?)$/u;
 const COMPACT_DATE = /^((?:19|20)\d\d)(0[1-9]|1[0-2])([0-3]\d)$/;
 const COMPACT_DATE_TIME = /^((?:19|20)\d{6})[T_ ]?(\d\d)(\d\d)(\d\d)?(Z|[+-]\d{4}|)$/;
-const ISO_MONTH = /^[12]\d{3}-(?:0[1-9]|1[0-2])$/;
+// Other years, such as 1024 or 2204, are typing errors.
+const PLAUSIBLE_YEAR = /^(?:1[89]|20)\d\d$/;
 // In "Mar 5-11" and "27 Feb - 14 Mar" the last number is no year.
 const DATE_RANGE = /\s\d+-\d|\s-\s|–/;
 const UNIX_TIME = /^(?:(\d{9,10}(?:\.\d+)?)|(\d{12,13}))$/;
@@ -95,11 +92,6 @@ function expandYear(yearText: string, currentYear: number): string {
   return yearText.length === 2 ? String(maxYear - ((maxYear - Number(yearText)) % 100)) : yearText;
 }
 
-const getMonthRange = memoize((isoMonth: string) => {
-  const start = parseISO(isoMonth, { in: utc });
-  return { startDay: start.getTime() / MS_PER_DAY, dayCount: getDaysInMonth(start) };
-});
-
 /** The day that `fields` name in a column of `columnOrder`, or `null` if it does not exist. */
 export function resolveDay(
   { numbers: [first, second, third], order }: DateFields,
@@ -111,10 +103,9 @@ export function resolveDay(
     monthFirst: { month: first, day: second, year: third },
     yearFirst: { year: first, month: second, day: third },
   }[order ?? columnOrder];
-  const isoMonth = `${expandYear(year, currentYear)}-${month.padStart(2, '0')}`;
-  const monthRange = ISO_MONTH.test(isoMonth) ? getMonthRange(isoMonth) : null;
-  return monthRange && Number(day) >= 1 && Number(day) <= monthRange.dayCount
-    ? monthRange.startDay + Number(day) - 1
+  const fullYear = expandYear(year, currentYear);
+  return PLAUSIBLE_YEAR.test(fullYear)
+    ? tryParseIsoDate(`${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`)
     : null;
 }
 

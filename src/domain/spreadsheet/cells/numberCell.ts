@@ -20,7 +20,7 @@ const MAX_CELL_LENGTH = 60;
 const INTEGER = /^\d+$/;
 // Sign, currency, sign, digits with marks, exponent, unit. A scale such as "/10" is a unit too.
 const NUMBER_WITH_UNIT =
-  /^'?([-−–+]?)\s*([$€£¥₹]?)\s*([-−–]?)((?:\d|[.,]\d)(?:[\d.,'’\s]*[\d.,])?)(e[-+]?\d{1,3})?\s*([\p{L}%°$€£¥₹][\p{L}%°²³/.\s]{0,15}|\/\s?(?:5|10|100|km|mi))?$/iu;
+  /^'?([-−–+]?)\s*([a-z]{0,2}\p{Sc}|chf|eur|gbp|usd|kr|)\s*([-−–]?)((?:\d|[.,]\d)(?:[\d.,'’\s]*[\d.,])?)(e[-+]?\d{1,3})?\s*([\p{L}\p{Sc}%°][\p{L}%°²³/.\s]{0,15}|\/\s?(?:5|10|100|km|mi))?$/iu;
 const ACCOUNTING_NEGATIVE = /^\((.+)\)$/;
 const AMBIGUOUS_DIGITS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const UNGROUPED_DIGITS = /^(\d*)()(?:([.,])(\d*))?$/;

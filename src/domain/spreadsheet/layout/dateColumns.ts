@@ -1,6 +1,12 @@
-import { greatest } from 'd3-array';
-import { isDateText, parseSerialDate, parseUnixTime, splitDateTime } from '../cells/dateCell';
-import { getShare } from '../sampling';
+import { max } from 'd3-array';
+import {
+  isDateText,
+  parseDateFields,
+  parseSerialDate,
+  parseUnixTime,
+  splitDateTime,
+} from '../cells/dateCell';
+import { getShare, sampleEvenly } from '../sampling';
 import { hasHeaderWord, isHeaderOf } from '../headers';
 import { type CellGetter, createCellGetter, type LayoutContext } from './layout';
 import type { Section } from './sections';
@@ -55,6 +61,19 @@ function scoreDateColumn({ headers, samples }: Section, index: number): number {
   return criteria.filter(Boolean).length;
 }
 
+/** Whether a row states different days at `indexes`, as a form's "Timestamp" and "Date" can. */
+function hasConflictingDates({ rows }: Section, indexes: number[]): boolean {
+  // Sorted and without the century, the numbers of a date are equal in all its spellings.
+  const getDateKey = (cell = '') =>
+    parseDateFields(splitDateTime(cell).dateText)
+      ?.numbers.map(text => Number(text) % 100)
+      .sort()
+      .join();
+  return sampleEvenly(rows).some(
+    ({ cells }) => new Set(indexes.flatMap(index => getDateKey(cells[index]) ?? [])).size > 1,
+  );
+}
+
 /** Separate year, month and day columns, or a year beside a column such as "March 6". */
 function findSplitDate({ headers }: Section): ColumnGroup | null {
   const [yearIndex = -1, monthIndex = -1, dayIndex = -1, dateIndex = -1] = (
@@ -81,7 +100,9 @@ export function chooseDateColumn(
   dateIndexes: number[],
   { questionnaire, getUntitledName }: LayoutContext,
 ): ColumnGroup | null {
-  const bestIndex = greatest(dateIndexes, index => scoreDateColumn(section, index));
+  const bestScore = max(dateIndexes, index => scoreDateColumn(section, index));
+  const bestIndexes = dateIndexes.filter(index => scoreDateColumn(section, index) === bestScore);
+  const [bestIndex] = bestIndexes;
   if (bestIndex === undefined) {
     return findSplitDate(section);
   }
@@ -92,7 +113,7 @@ export function chooseDateColumn(
       value: index,
       columnTitle: section.headers[index] || getUntitledName(index + 1),
     })),
-    inferredAnswer: bestIndex,
+    inferredAnswer: hasConflictingDates(section, bestIndexes) ? null : bestIndex,
   });
   const { indexes, getText } = createColumnGroup(dateIndex);
   const isUtc = /(?:\b|_)utc\W?$/i.test(section.headers[dateIndex] ?? '');

@@ -3,7 +3,7 @@ import { isDateText, parseSerialDate, parseUnixTime } from '../cells/dateCell';
 import { isPlaceholder } from '../cells/words';
 import { sampleEvenly } from '../sampling';
 import { MAX_COLUMN_COUNT, SpreadsheetFileError } from '../fileError';
-import { getHeaderKey, hasHeaderWord, isHeaderOf, isKnownUnit } from '../headers';
+import { getHeaderKey, hasHeaderWord, isHeaderOf, isKnownUnit, splitHeader } from '../headers';
 import type { TableRow } from '../table';
 
 /** A header row with the rows below it. Most files have one section. */
@@ -85,11 +85,16 @@ function findFirstHeader(rows: readonly TableRow[]): TableRow | undefined {
 }
 
 /** Whether `row`, in the body of the file, starts another table or repeats the header. */
-function isLaterHeader(row: TableRow, firstHeaders: string[]): boolean {
-  const isDateHeader = (cell: string) =>
-    isHeaderOf('date', cell) ||
-    isHeaderOf('timeOfDay', cell) ||
-    (firstHeaders.includes(cell) && hasHeaderWord('date', cell));
+function isLaterHeader(
+  row: TableRow,
+  nextRow: TableRow | undefined,
+  firstHeaders: string[],
+): boolean {
+  // "Day" or "Start" can be a value too, but then it has no date below it.
+  const isDateHeader = (cell: string, index: number) =>
+    (firstHeaders.includes(cell) && hasHeaderWord('date', cell)) ||
+    ((isHeaderOf('date', cell) || isHeaderOf('timeOfDay', cell)) &&
+      isDateCell(nextRow?.cells[index] ?? ''));
   return (
     isLabelRow(row) &&
     countFilledCells(row) > 1 &&
@@ -107,6 +112,9 @@ function isSubheader(row: TableRow, headers: string[]): boolean {
 }
 
 function joinSubheader(header: string, subheader = ''): string {
+  if (splitHeader(header).unit === subheader) {
+    return header;
+  }
   return `${header} ${isKnownUnit(subheader) ? `(${subheader})` : subheader}`.trim();
 }
 
@@ -140,8 +148,9 @@ export function splitIntoSections(rows: readonly TableRow[]): Section[] {
     rows: [],
   };
   const groupsByHeader = new Map([[firstHeader?.cells.join('\n'), group]]);
-  for (const row of rows.slice(firstHeader ? rows.indexOf(firstHeader) + 1 : 0)) {
-    if (isLaterHeader(row, firstHeader?.cells ?? [])) {
+  const bodyRows = rows.slice(firstHeader ? rows.indexOf(firstHeader) + 1 : 0);
+  for (const [index, row] of bodyRows.entries()) {
+    if (isLaterHeader(row, bodyRows[index + 1], firstHeader?.cells ?? [])) {
       const headerText = row.cells.join('\n');
       group = groupsByHeader.get(headerText) ?? { headerCells: row.cells, rows: [] };
       groupsByHeader.set(headerText, group);
@@ -150,6 +159,6 @@ export function splitIntoSections(rows: readonly TableRow[]): Section[] {
     }
   }
   return [...groupsByHeader.values()]
-    .map(({ headerCells, rows: bodyRows }) => createSection(headerCells, bodyRows))
+    .map(({ headerCells, rows: sectionRows }) => createSection(headerCells, sectionRows))
     .filter(section => section.rows.length > 0);
 }

@@ -68,9 +68,10 @@ function inferTimeRole(column: Candidate, headers: string[]): 'timeOfDay' | 'mea
     return isBesideDate && (header === '' || (resemblesTime && isDaytime)) ? null : 'measure';
   }
   const isPlausible =
-    !headers.some(other => hasHeaderWord('distance', other)) &&
+    !headers.some(other => hasHeaderWord('timedActivity', other)) &&
     sample.some(cell => DAYTIME.test(cell)) &&
-    getShare(sample, cell => parseInt(cell, 10) > 24) < MAX_IMPOSSIBLE_SHARE;
+    getShare(sample, cell => parseInt(cell, 10) >= 24 && !parseTimeOfDay(cell)) <
+      MAX_IMPOSSIBLE_SHARE;
   return isHeaderOf('timeOfDay', header) || sample.some(hasMeridiem) || isPlausible
     ? 'timeOfDay'
     : null;

@@ -1,3 +1,4 @@
+import { greatest } from 'd3-array';
 import { memoize } from '../../memoize';
 import { parseNumberCell } from '../cells/numberCell';
 import { getShare } from '../sampling';
@@ -12,9 +13,9 @@ import {
 } from './layout';
 import type { Section } from './sections';
 
-const BLOOD_PRESSURE = /^(\d{2,3})\s*\/\s*(\d{2,3})(?:\s*mmHg)?$/i;
+const BLOOD_PRESSURE = /^(\d{2,3})\s*\/\s*(\d{2,3})(?:\s*mmHg|\s*\/\s*(\d{2,3}))?$/i;
 // The abbreviations on the display of a blood pressure monitor, in every language.
-const PRESSURE_PART_NAMES = ['SYS', 'DIA'];
+const PRESSURE_PART_NAMES = ['SYS', 'DIA', 'PUL'];
 
 function getDefaultRole(
   { headers, samples }: Section,
@@ -36,7 +37,7 @@ function isBloodPressure(cell: string): boolean {
   return Number(systolic) > Number(diastolic);
 }
 
-/** Splits "120/80" into two columns. Any other cell stays in the first, which reports it. */
+/** Splits "120/80" or "120/80/60" into columns. Any other cell stays in the first, which reports it. */
 function createPressureSources(column: ColumnSpec): CellSource[] {
   return PRESSURE_PART_NAMES.map((partName, partIndex) =>
     createColumnSource(
@@ -80,8 +81,14 @@ function findEntryColumns(
   const valueColumn = titledValueColumn ?? (columns.length === 2 ? columns[1] : undefined);
   const textColumns = columns.filter(column => column !== valueColumn && isTextColumn(column));
   const titledNameColumn = textColumns.find(column => hasHeaderWord('name', column.title));
+  // Of "Category" and "Item", the one with fewer values would merge different measures.
+  const finestNameColumn = greatest(
+    textColumns.filter(column => isHeaderOf('name', column.title)),
+    ({ index }) => new Set(samples[index]).size,
+  );
   const nameColumn =
-    textColumns.find(column => isHeaderOf('name', column.title)) ??
+    textColumns.find(column => isHeaderOf('measure', column.title)) ??
+    finestNameColumn ??
     titledNameColumn ??
     textColumns[0];
   if (!valueColumn || !nameColumn) {
