@@ -11,7 +11,7 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-export type PageRoutes = {
+type PageRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ParameterDetail: { parameterId: string; period?: string; date?: IsoDate; endDate?: IsoDate };
   ParameterCreate: { starter?: string } | undefined;

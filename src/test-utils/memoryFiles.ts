@@ -3,7 +3,7 @@ import { TextDecoder } from 'node:util';
 // Small and odd, so that chunk boundaries fall inside tokens and multi-byte characters.
 const CHUNK_BYTE_LENGTH = 1021;
 
-export function createPickedFile(name, content, overrides = {}) {
+function createPickedFile(name, content, overrides = {}) {
   const bytes = Buffer.from(content);
   return {
     name,
