@@ -10,10 +10,11 @@ export function createNumberFormatter(languageTag: string, regionMarks?: NumberM
   const localeFormat = new Intl.NumberFormat(languageTag, { numberingSystem: 'latn' });
   // Hermes on iOS has no formatToParts, so the marks come from a formatted sample.
   const sampleMarks = localeFormat.format(11111.1).replace(/\p{Nd}/gu, '');
-  const marks: NumberMarks = regionMarks ?? {
-    groupMark: sampleMarks.slice(0, -1),
-    decimalMark: sampleMarks.slice(-1),
-  };
+  // Arabic and Persian regions report the marks of their own digits, which cannot be typed here.
+  const hasLatinMarks = regionMarks?.decimalMark === '.' || regionMarks?.decimalMark === ',';
+  const marks: NumberMarks = hasLatinMarks
+    ? regionMarks
+    : { groupMark: sampleMarks.slice(0, -1), decimalMark: sampleMarks.slice(-1) };
 
   // Intl supplies only the grouping, such as "#,##,###". The digits stay Latin like the keypad's,
   // although Hermes on iOS ignores `numberingSystem`, and no number costs a call into Java.
