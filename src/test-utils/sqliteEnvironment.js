@@ -8,5 +8,7 @@ module.exports = class SqliteEnvironment extends ReactNativeEnvironment {
     await super.setup();
     sqliteModule ??= require('@sqlite.org/sqlite-wasm').default();
     this.global.sqlite3 = await sqliteModule;
+    // The library also prints each statement error that it throws, which tests provoke on purpose.
+    this.global.sqlite3.config.warn = () => {};
   }
 };
