@@ -5,6 +5,7 @@ import { getSettings } from '../db/settings';
 import { chartPresetTable, goalTable, groupTable, parameterTable } from '../db/tables';
 import { getDefaultCard } from '../domain/dashboardCards';
 import { countAvailableSlots, hasProEntitlement } from '../domain/entitlement';
+import { getTargetKind } from '../domain/goalTarget';
 import { getNextSortKey } from '../domain/ordering';
 import {
   type OptionRename,
@@ -121,6 +122,12 @@ async function prepareTypeChange(db: SqlExecutor, parameterId: string): Promise<
   }
 }
 
+async function pauseGoals(db: SqlExecutor, parameterId: string, updatedAt: number): Promise<void> {
+  for (const goal of await listParameterGoals(db, parameterId)) {
+    await goalTable.upsert(db, { ...goal, active: false, updatedAt });
+  }
+}
+
 /** An omitted `tagIds` keeps the stored tags. */
 export function updateParameter(
   { store, services }: ActionContext,
@@ -139,6 +146,9 @@ export function updateParameter(
     const parameter = { ...stored, ...validateParameterDraft(draft, otherNames), updatedAt };
     if (parameter.type !== stored.type || parameter.duration !== stored.duration) {
       await prepareTypeChange(db, parameterId);
+    } else if (getTargetKind(parameter) !== getTargetKind(stored)) {
+      // A target of 3 times would be read as a share of 300%.
+      await pauseGoals(db, parameterId, updatedAt);
     }
     await parameterTable.upsert(db, parameter);
     await renameEntryOptions(db, parameterId, renames, updatedAt);

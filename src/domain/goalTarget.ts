@@ -7,7 +7,11 @@ import type { NumberMarks } from './numberInput';
 /** What a goal's target measures. It follows from the parameter's type and aggregation. */
 type TargetKind = 'amount' | 'duration' | 'count' | 'share' | 'yesOrNo';
 
-export function getTargetKind({ type, aggregation, duration }: Parameter): TargetKind {
+export function getTargetKind({
+  type,
+  aggregation,
+  duration,
+}: Pick<Parameter, 'type' | 'aggregation' | 'duration'>): TargetKind {
   if (aggregation === 'count' || (type === 'boolean' && aggregation === 'sum')) {
     return 'count';
   }

@@ -124,6 +124,21 @@ describe('editing', () => {
     expect(await context.store.read(goalTable.list)).toEqual([]);
   });
 
+  test.each([
+    { type: 'boolean', aggregation: 'avg', expectedActive: false },
+    { type: 'number', aggregation: 'count', expectedActive: false },
+    { type: 'number', aggregation: 'avg', expectedActive: true },
+  ])(
+    'a $type from sum to $aggregation leaves its goal active: $expectedActive',
+    async ({ type, aggregation, expectedActive }) => {
+      const context = await createTestContext({
+        parameters: [{ name: 'Gym', type, aggregation: 'sum', goals: [DAILY_GOAL] }],
+      });
+      await changeParameter(context, 'gym', { aggregation });
+      expect(await context.store.read(goalTable.list)).toMatchObject([{ active: expectedActive }]);
+    },
+  );
+
   test('the range and decimals leaves stored values unchanged', async () => {
     const context = await createTestContext({ parameters: [WEIGHT] });
     await changeParameter(context, 'weight', { decimals: 0, max: 10 });

@@ -12,6 +12,8 @@ export const editor = {
   },
   typeLocked: 'The type is fixed, because this parameter has entries.',
   typeChangeRemovesGoals: 'Saving with another type removes this parameter’s goals.',
+  aggregationChangePausesGoals:
+    'Saving pauses this parameter’s goals, because their targets don’t fit the new summary.',
   sections: { values: 'Values', display: 'Display', organize: 'Organise' },
   unit: 'Unit',
   unitPlaceholder: 'kg, ml, km…',

@@ -27,7 +27,8 @@ interface ParameterFormProps {
   title: string;
   form: ParameterFormState;
   hasEntries?: boolean;
-  typeWarning?: string | null;
+  /** A side effect of saving, shown above Save. */
+  warning?: string | null;
   /** Above the fields. */
   header?: ReactNode;
   /** Below the fields. */
@@ -39,7 +40,7 @@ export function ParameterForm({
   title,
   form: { values, changeValues, getError },
   hasEntries = false,
-  typeWarning = null,
+  warning = null,
   header,
   children,
   onSave,
@@ -56,7 +57,7 @@ export function ParameterForm({
           {t('editor.checkField', { label: t(invalidLabelKey) })}
         </AppText>
       )}
-      <ErrorText message={getError()} />
+      <ErrorText message={getError() ?? warning} />
       <Button label={t('common.save')} onPress={onSave} />
     </>
   );
@@ -75,7 +76,6 @@ export function ParameterForm({
         <TypePicker
           selection={values}
           isLocked={hasEntries}
-          warning={typeWarning}
           onChange={selection => changeValues(getTypeChanges(values, selection))}
         />
       </FormCard>

@@ -17,6 +17,7 @@ import { SheetPortal } from '../../components/sheets/SheetPortal';
 import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
 import { useShowToast } from '../../context/toast';
+import { getTargetKind } from '../../domain/goalTarget';
 import type { Parameter } from '../../types';
 import { useToggleArchived } from '../shared/useToggleArchived';
 import { createFormValues } from './formValues';
@@ -45,6 +46,14 @@ export function StoredParameterForm({ parameter, usage }: StoredParameterFormPro
     form.values.type !== parameter.type || form.values.duration !== parameter.duration;
   const archiveKey = archived ? 'unarchive' : 'archive';
 
+  function getGoalWarning(): string | null {
+    if (isTypeChanged) {
+      return t('editor.typeChangeRemovesGoals');
+    }
+    const keepsTargetKind = getTargetKind(form.values) === getTargetKind(parameter);
+    return keepsTargetKind ? null : t('editor.aggregationChangePausesGoals');
+  }
+
   async function saveParameter(context: ActionContext, input: ParameterInput): Promise<void> {
     await updateParameter(context, id, input);
     showToast({ message: t('editor.saved', { name: input.name.trim() }) });
@@ -71,7 +80,7 @@ export function StoredParameterForm({ parameter, usage }: StoredParameterFormPro
       title={t('screens.ParameterEdit')}
       form={form}
       hasEntries={usage.entryCount > 0}
-      typeWarning={isTypeChanged && usage.goalCount > 0 ? t('editor.typeChangeRemovesGoals') : null}
+      warning={usage.goalCount > 0 ? getGoalWarning() : null}
       onSave={() => form.submitValues(saveParameter)}
     >
       <RowCard>

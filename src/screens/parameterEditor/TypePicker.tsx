@@ -26,11 +26,10 @@ interface TypePickerProps {
   selection: TypeSelection;
   isLocked: boolean;
   /** Replaces the description of the selected type. */
-  warning: string | null;
   onChange(selection: TypeSelection): void;
 }
 
-export function TypePicker({ selection, isLocked, warning, onChange }: TypePickerProps) {
+export function TypePicker({ selection, isLocked, onChange }: TypePickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
@@ -58,7 +57,7 @@ export function TypePicker({ selection, isLocked, warning, onChange }: TypePicke
     );
   }
   return (
-    <Field label={t('editor.type')} hint={t(`editor.typeHints.${selectedKey}`)} error={warning}>
+    <Field label={t('editor.type')} hint={t(`editor.typeHints.${selectedKey}`)}>
       <View role="radiogroup" aria-label={t('editor.type')} style={styles.tiles}>
         {TYPE_KEYS.map(key => {
           const isSelected = key === selectedKey;
