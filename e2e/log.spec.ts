@@ -91,6 +91,15 @@ test('group and tag chips combine and survive a reload', async ({ page, openApp 
   );
 });
 
+test('a parameter that is created under a filter is listed', async ({ page, openApp }) => {
+  await openApp({ path: '/log', parameters: [{ name: 'Weight', tags: ['morning'] }] });
+  await page.getByRole('checkbox', { name: '#morning' }).click();
+  await pressButton(page, 'New parameter');
+  await pressButton(page, 'Start with Mood');
+  await pressButton(page, 'Save');
+  await expect(getRow(page, 'Mood')).toBeVisible();
+});
+
 test('200 parameters are virtualized and can be searched', async ({ page, openApp }) => {
   const parameters = Array.from({ length: 200 }, (_, index) => ({
     name: `Habit ${index}`,

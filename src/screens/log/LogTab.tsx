@@ -54,6 +54,12 @@ export function LogTab() {
     totalCount: parameters.length,
   };
 
+  // A filter would hide the new parameter.
+  function clearFilterAndCreate(): void {
+    filterState.clearFilter();
+    openNewParameter();
+  }
+
   function renderPlaceholder() {
     if (parameters.length > 0) {
       return hasFailed ? <LoadFailure onRetry={retry} /> : <LoadingSkeleton />;
@@ -84,7 +90,11 @@ export function LogTab() {
       actions={
         <>
           {hasParameters && <DaySwitcher day={day} onChange={selectDay} />}
-          <IconButton icon="plus" label={t('screens.ParameterCreate')} onPress={openNewParameter} />
+          <IconButton
+            icon="plus"
+            label={t('screens.ParameterCreate')}
+            onPress={clearFilterAndCreate}
+          />
         </>
       }
     >
