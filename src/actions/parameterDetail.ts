@@ -97,8 +97,10 @@ export async function loadParameterDetail(
   const days = trendDays.filter(({ day }) => containsDay(range, day));
   const summary = mergeSummaries(days);
 
-  const chartRange = getChartRange(range, lastDay);
-  const availableBuckets = listAvailableBuckets(parameter, range, summary?.count ?? 0);
+  // A history that ended long ago would otherwise fill only a corner of its chart.
+  const dataRange = selection.period === 'all' ? (loggedRange ?? range) : range;
+  const chartRange = getChartRange(dataRange, lastDay);
+  const availableBuckets = listAvailableBuckets(parameter, dataRange, summary?.count ?? 0);
   const bucket =
     availableBuckets.find(candidate => candidate === request.bucket) ??
     getParameterBucket(parameter, chartRange);

@@ -307,3 +307,12 @@ describe('the chart', () => {
     });
   });
 });
+
+test('the chart of the whole history ends with its last entry', async () => {
+  const entries = [
+    ['2020-05-25T08:00', 3],
+    ['2020-05-30T08:00', 5],
+  ];
+  const { series } = await loadScreen({ entries }, { params: { period: 'all' } });
+  expect(series.points.map(({ value }) => Number(value))).toEqual([3, 5]);
+});
