@@ -9,7 +9,8 @@ import type {
   Summary,
   Weekday,
 } from '../types';
-import { convertToFraction, unscaleToFraction } from './decimal';
+import { convertToFraction, roundHalfAwayFromZero, unscaleToFraction } from './decimal';
+import { SECONDS_PER_MINUTE } from './duration';
 import { TYPE_CAPABILITIES } from './parameterTypes';
 import { containsDay, splitRange } from './periods';
 
@@ -88,13 +89,20 @@ export function getNumericAggregation(parameter: Parameter): Aggregation {
   return TYPE_CAPABILITIES[parameter.type].isNumeric ? parameter.aggregation : 'count';
 }
 
-/** Returns `current` minus `previous`, or `null` when either period is empty. */
-export function getAggregateChange(
-  current: Summary | null,
-  previous: Summary | null,
+function hasWholeMinutes(summary: Summary | null): boolean {
+  return (['sum', 'min', 'max', 'last'] as const).every(aggregation =>
+    getAggregate(summary, aggregation)?.divisible(SECONDS_PER_MINUTE),
+  );
+}
+
+/** Like `getAggregate`, but an average of durations in whole minutes is rounded to the minute. */
+export function getDisplayAggregate(
+  summary: Summary | null,
   aggregation: Aggregation,
+  isDuration: boolean,
 ): Fraction | null {
-  const currentValue = getAggregate(current, aggregation);
-  const previousValue = getAggregate(previous, aggregation);
-  return currentValue && previousValue && currentValue.sub(previousValue);
+  const value = getAggregate(summary, aggregation);
+  return value && isDuration && aggregation === 'avg' && hasWholeMinutes(summary)
+    ? roundHalfAwayFromZero(value.div(SECONDS_PER_MINUTE), 0).mul(SECONDS_PER_MINUTE)
+    : value;
 }

@@ -1,6 +1,7 @@
 import { Fraction } from 'fraction.js';
 import { type NumberMarks, parseTypedNumber, splitSign } from './numberInput';
 
+export const SECONDS_PER_MINUTE = 60;
 export const SECONDS_PER_HOUR = 3600;
 const CLOCK_NOTATION = /^(\d{0,9}):([0-5]\d)(?::([0-5]\d))?$/;
 

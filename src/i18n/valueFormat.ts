@@ -1,6 +1,6 @@
 import type { Fraction } from 'fraction.js';
 import type { TFunction } from 'i18next';
-import { getAggregate } from '../domain/aggregation';
+import { getAggregate, getDisplayAggregate } from '../domain/aggregation';
 import { MAX_DECIMALS } from '../domain/decimal';
 import type { Aggregation, EntryValue, Parameter, Summary } from '../types';
 import type { NumberFormatter } from './numberFormat';
@@ -73,7 +73,8 @@ export function createValueFormatter(numbers: NumberFormatter, t: TFunction) {
       : { text: value.textValue, unit: null };
   }
 
-  function formatSummary(
+  /** For statistics and goals, where an average duration keeps its seconds. */
+  function formatExactSummary(
     parameter: ValueRules,
     summary: Summary | null,
     aggregation = parameter.aggregation,
@@ -83,15 +84,31 @@ export function createValueFormatter(numbers: NumberFormatter, t: TFunction) {
       : formatAggregate(parameter, getAggregate(summary, aggregation), aggregation);
   }
 
-  /** "↓ 0.4" or "No change"; `null` where the aggregate is a yes or no and has no difference. */
+  function formatSummary(
+    parameter: ValueRules,
+    summary: Summary | null,
+    aggregation = parameter.aggregation,
+  ): FormattedValue {
+    const value = getDisplayAggregate(summary, aggregation, parameter.duration);
+    return value
+      ? formatAggregate(parameter, value, aggregation)
+      : formatExactSummary(parameter, summary, aggregation);
+  }
+
+  /** "↓ 0.4" or "No change"; `null` for an empty period, and for an aggregate that is a yes or no. */
   function formatChange(
     parameter: ValueRules,
-    change: Fraction,
+    current: Summary | null,
+    previous: Summary | null,
     aggregation = parameter.aggregation,
   ): string | null {
-    if (parameter.type === 'boolean' && ['min', 'max', 'last'].includes(aggregation)) {
+    const currentValue = getDisplayAggregate(current, aggregation, parameter.duration);
+    const previousValue = getDisplayAggregate(previous, aggregation, parameter.duration);
+    const isYesOrNo = parameter.type === 'boolean' && ['min', 'max', 'last'].includes(aggregation);
+    if (!currentValue || !previousValue || isYesOrNo) {
       return null;
     }
+    const change = currentValue.sub(previousValue);
     const { text } = formatAggregate(parameter, change.abs(), aggregation);
     const roundsToZero = text === formatAggregate(parameter, 0, aggregation).text;
     return roundsToZero ? t('format.noChange') : `${change.gt(0) ? '↑' : '↓'} ${text}`;
@@ -100,6 +117,7 @@ export function createValueFormatter(numbers: NumberFormatter, t: TFunction) {
   return {
     formatAggregate,
     formatEntryValue,
+    formatExactSummary,
     formatSummary,
     formatChange,
     /** "Total", "Average", "Times yes". */

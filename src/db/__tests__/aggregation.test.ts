@@ -119,3 +119,35 @@ test('a day without entries is an empty bucket, and a zero is a value', async ()
     ['2027-01-12', 9],
   ]);
 });
+
+describe('an average duration', () => {
+  const parameter = { type: 'number', duration: true, decimals: 0, aggregation: 'avg' };
+  const WHOLE_MINUTE_DURATIONS = [27_000, 27_900, 28_860];
+
+  async function summarizeDurations(durations) {
+    const entries = durations.map((seconds, index) => [`2027-01-0${index + 1}T08:00`, seconds]);
+    const context = await createTestContext({ parameters: [{ name: 'Sleep', entries }] });
+    return summarizePeriod(context, 'sleep', 'month', '2027-01-01');
+  }
+
+  test('is rounded to the minute when the entries are whole minutes', async () => {
+    const summary = await summarizeDurations(WHOLE_MINUTE_DURATIONS);
+    expect(formatter.formatSummary(parameter, summary).text).toBe('7:45');
+  });
+
+  test('keeps its seconds in the statistics', async () => {
+    const summary = await summarizeDurations(WHOLE_MINUTE_DURATIONS);
+    expect(formatter.formatExactSummary(parameter, summary).text).toBe('7:45:20');
+  });
+
+  test('keeps its seconds when an entry has seconds', async () => {
+    const summary = await summarizeDurations([2700, 2850, 3060]);
+    expect(formatter.formatSummary(parameter, summary).text).toBe('0:47:50');
+  });
+
+  test('changes by the difference between the rounded averages', async () => {
+    const current = await summarizeDurations(WHOLE_MINUTE_DURATIONS);
+    const previous = await summarizeDurations([25_200, 25_260]);
+    expect(formatter.formatChange(parameter, current, previous)).toBe('↑ 0:44');
+  });
+});

@@ -58,7 +58,6 @@ export const goals = {
   noParameters: {
     title: 'Nothing to aim for yet',
     message: 'A goal needs a number, yes/no or rating parameter.',
-    action: 'Create a parameter',
   },
   editor: {
     parameter: 'Parameter',

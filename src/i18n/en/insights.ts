@@ -90,6 +90,5 @@ export const insights = {
     title: 'Track two things to compare them',
     message:
       'Insights looks for what goes with a number, rating or yes/no, such as Mood with Sleep.',
-    action: 'Create a parameter',
   },
 };

@@ -27,7 +27,6 @@ export const log = {
   empty: {
     title: 'Nothing to log yet',
     message: 'A parameter is anything you want to track, such as weight, water, sleep or mood.',
-    action: 'Create a parameter',
   },
   noMatch: {
     title: 'No parameter matches',

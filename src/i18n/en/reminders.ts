@@ -62,6 +62,5 @@ export const reminders = {
   noParameters: {
     title: 'Nothing to remind you of yet',
     message: 'Create a parameter first, then choose when to be reminded to log it.',
-    action: 'Create a parameter',
   },
 };

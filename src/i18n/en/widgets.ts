@@ -20,7 +20,6 @@ export const widgets = {
   },
   noParameters: {
     message: 'A widget shows one of your parameters. Create one first.',
-    action: 'Create a parameter',
   },
   placement: {
     title: 'How to place one',

@@ -18,7 +18,7 @@ import {
 } from '../../domain/chartConfig';
 import { ParameterPickerSheet } from '../shared/ParameterPickerSheet';
 import { RangeControl } from '../shared/RangeControl';
-import { useOpenNewParameter } from '../shared/useOpenNewParameter';
+import { CreateButton } from '../shared/CreateButton';
 import { ComparisonCard } from './ComparisonCard';
 import { RangeSummaries } from './RangeSummaries';
 import { useComparison } from './useComparison';
@@ -55,7 +55,6 @@ function ConfiguredChart({ config, onChange }: ChartEditorProps) {
 /** The chart with the controls for its parameters, range and type. */
 export function ChartEditor({ config, onChange }: ChartEditorProps) {
   const { t } = useTranslation();
-  const openNewParameter = useOpenNewParameter();
   const { parameters } = useCatalog();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const selectedParameters = listChartParameters(config, parameters);
@@ -72,7 +71,7 @@ export function ChartEditor({ config, onChange }: ChartEditorProps) {
         title={t('compare.emptyTitle')}
         message={t('compare.emptyMessage')}
       >
-        <Button icon="plus" label={t('screens.ParameterCreate')} onPress={openNewParameter} />
+        <CreateButton />
       </EmptyState>
     );
   }

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { CardContent } from '../../actions/dashboard';
-import { getAggregateChange } from '../../domain/aggregation';
 import type { Formatter } from '../../i18n/formatter';
 import { EMPTY_VALUE, type FormattedValue, joinCaption } from '../../i18n/valueFormat';
 import type { DayNumber } from '../../types';
@@ -78,8 +77,7 @@ export function formatCardChange(card: CardContent, context: TextContext): strin
   if (previousText === formatter.formatSummary(parameter, current, aggregation).text) {
     return t('dashboard.card.unchanged', { period });
   }
-  const difference = getAggregateChange(current, previous, aggregation);
-  const change = difference && formatter.formatChange(parameter, difference, aggregation);
+  const change = formatter.formatChange(parameter, current, previous, aggregation);
   return change
     ? t('dashboard.card.change', { change, period })
     : t('dashboard.card.previousValue', { value: previousText, period });

@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { loadGoalHistories } from '../../actions/goalProgress';
-import { Button, IconButton } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { StackScreen } from '../../components/Screen';
@@ -16,13 +16,12 @@ import { NotFoundPage } from '../notFound/NotFoundPage';
 import type { RootRoutes, RouteProps } from '../routes';
 import { GoalEditorSheet, type GoalEditorSubject } from '../shared/goals/GoalEditorSheet';
 import { LockedPage } from '../shared/LockedPage';
-import { useOpenNewParameter } from '../shared/useOpenNewParameter';
+import { CreateButton } from '../shared/CreateButton';
 import { GoalList } from './GoalList';
 
 /** `onCreate` is absent while no parameter can have a goal. */
 function NoGoals({ onCreate }: { onCreate?(): void }) {
   const { t } = useTranslation();
-  const openNewParameter = useOpenNewParameter();
   const state = onCreate ? 'empty' : 'noParameters';
   return (
     <EmptyState
@@ -30,10 +29,7 @@ function NoGoals({ onCreate }: { onCreate?(): void }) {
       title={t(`goals.${state}.title`)}
       message={t(`goals.${state}.message`)}
     >
-      <Button
-        label={t(onCreate ? 'goals.setGoal' : 'goals.noParameters.action')}
-        onPress={onCreate ?? openNewParameter}
-      />
+      <CreateButton action={onCreate && { label: t('goals.setGoal'), onPress: onCreate }} />
     </EmptyState>
   );
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/controls/Button';
 import { SelectRow } from '../../components/controls/SelectRow';
 import { EmptyState } from '../../components/EmptyState';
 import { RowCard } from '../../components/ListRow';
@@ -15,7 +14,7 @@ import type { Parameter } from '../../types';
 import { NotFoundPage } from '../notFound/NotFoundPage';
 import type { RootRoutes, RouteProps } from '../routes';
 import { listParameterOptions } from '../shared/parameterOptions';
-import { useOpenNewParameter } from '../shared/useOpenNewParameter';
+import { CreateButton } from '../shared/CreateButton';
 import { AnalysisResults } from './AnalysisResults';
 import { UnloggedDaysRow } from './UnloggedDaysRow';
 import { useAnalysis } from './useAnalysis';
@@ -61,14 +60,13 @@ function OutcomeInsights({ outcome, outcomes, onSelect }: OutcomeInsightsProps) 
 
 function TooFewParameters() {
   const { t } = useTranslation();
-  const openNewParameter = useOpenNewParameter();
   return (
     <EmptyState
       icon="insight"
       title={t('insights.noParameters.title')}
       message={t('insights.noParameters.message')}
     >
-      <Button label={t('insights.noParameters.action')} onPress={openNewParameter} />
+      <CreateButton />
     </EmptyState>
   );
 }

@@ -1,3 +1,4 @@
+import { SECONDS_PER_MINUTE } from '../../domain/duration';
 import type { Finding } from '../../domain/insights/analysis';
 import type { CorrelationEvidence, GroupEvidence } from '../../domain/insights/evidence';
 import { i18n } from '../../i18n';
@@ -6,7 +7,6 @@ import { type FormattedValue, joinValue } from '../../i18n/valueFormat';
 import type { Parameter } from '../../types';
 
 const { t } = i18n;
-const SECONDS_PER_MINUTE = 60;
 
 export interface EvidenceText {
   sentence: string;

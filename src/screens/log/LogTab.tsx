@@ -12,6 +12,7 @@ import { useLiveQuery } from '../../context/useLiveQuery';
 import type { SqlExecutor } from '../../services/sql';
 import { SPACE } from '../../theme';
 import type { DayNumber } from '../../types';
+import { CreateButton } from '../shared/CreateButton';
 import { useOpenNewParameter } from '../shared/useOpenNewParameter';
 import { DaySwitcher, PastDayBanner } from './DaySwitcher';
 import { LogFilterBar } from './LogFilterBar';
@@ -71,10 +72,11 @@ export function LogTab() {
         title={t(`log.${state}.title`)}
         message={t(`log.${state}.message`)}
       >
-        <Button
-          label={t(`log.${state}.action`)}
-          onPress={hasParameters ? filterState.clearFilter : openNewParameter}
-        />
+        {hasParameters ? (
+          <Button label={t('log.noMatch.action')} onPress={filterState.clearFilter} />
+        ) : (
+          <CreateButton />
+        )}
       </EmptyState>
     );
   }

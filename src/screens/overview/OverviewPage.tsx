@@ -1,15 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { StackScreen } from '../../components/Screen';
 import { useCatalog } from '../../context/catalog';
+import { CreateButton } from '../shared/CreateButton';
 import { LockedPage } from '../shared/LockedPage';
 import { OverviewList } from './OverviewList';
 
 export function OverviewPage() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { isPro, activeParameters } = useCatalog();
   const title = t('screens.Overview');
 
@@ -24,11 +22,7 @@ export function OverviewPage() {
           title={t('overview.emptyTitle')}
           message={t('overview.emptyMessage')}
         >
-          <Button
-            icon="plus"
-            label={t('screens.ParameterCreate')}
-            onPress={() => navigation.navigate('ParameterCreate')}
-          />
+          <CreateButton />
         </EmptyState>
       </StackScreen>
     );

@@ -60,7 +60,8 @@ function RunningGoalCard({ history, progress, onEdit }: RunningGoalCardProps) {
         <AppText variant="caption" tone="quiet">
           {joinCaption(
             t(`format.currentPeriod.${goal.period}`),
-            progress.summary && joinValue(formatter.formatSummary(parameter, progress.summary)),
+            progress.summary &&
+              joinValue(formatter.formatExactSummary(parameter, progress.summary)),
           )}
         </AppText>
       </View>

@@ -8,7 +8,7 @@ import { ValueText } from '../../components/ValueText';
 import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
 import { useLiveQuery } from '../../context/useLiveQuery';
-import { getAggregateChange, summarizeRange } from '../../domain/aggregation';
+import { summarizeRange } from '../../domain/aggregation';
 import { isSameRange } from '../../domain/periods';
 import { getElapsedRange, getPreviousRange } from '../../domain/periodSelection';
 import type { Formatter } from '../../i18n/formatter';
@@ -57,8 +57,7 @@ function useChangeCaption({ parameter, period, range, days }: ParameterDetail): 
     return null;
   }
   const current = summarizeRange(days, getElapsedRange(range, today));
-  const difference = getAggregateChange(current, previous.summary, parameter.aggregation);
-  const change = difference && formatter.formatChange(parameter, difference);
+  const change = formatter.formatChange(parameter, current, previous.summary);
   const hasPeriodName =
     (period === 'month' || period === 'year') && previous.endDay === range.startDay - 1;
   const rangeText = hasPeriodName

@@ -59,7 +59,7 @@ export function ParametersPage() {
   return (
     <StackScreen title={t('screens.Parameters')} isScrollable={false} footer={footer}>
       <AppText variant="overline" tone="quiet" style={styles.count}>
-        {isPro
+        {isPro || count > FREE_PARAMETER_LIMIT
           ? t('organize.parameterCount', { count })
           : t('organize.parameters.freeUsage', { count, limit: FREE_PARAMETER_LIMIT })}
       </AppText>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReminderDraft } from '../../actions/reminders/editReminders';
 import { AppText } from '../../components/AppText';
-import { Button, IconButton } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { StackScreen } from '../../components/Screen';
@@ -14,7 +14,7 @@ import { useServices } from '../../context/services';
 import { type Parameter, WEEKDAYS } from '../../types';
 import { NotFoundPage } from '../notFound/NotFoundPage';
 import type { RootRoutes, RouteProps } from '../routes';
-import { useOpenNewParameter } from '../shared/useOpenNewParameter';
+import { CreateButton } from '../shared/CreateButton';
 import { ReminderBanners } from './ReminderBanners';
 import { ReminderCard } from './ReminderCard';
 import { ReminderEditorSheet } from './ReminderEditorSheet';
@@ -30,7 +30,6 @@ export function RemindersPage({ route }: RouteProps<'Reminders'>) {
   const navigation = useNavigation<NativeStackNavigationProp<RootRoutes, 'Reminders'>>();
   const { activeParameters } = useCatalog();
   const scheduler = useServices().reminders;
-  const openNewParameter = useOpenNewParameter();
   const query = useReminderOverview();
   const nowMs = useCurrentMinuteMs();
   const [chosenDraft, setChosenDraft] = useState<ReminderDraft | null>(null);
@@ -82,9 +81,13 @@ export function RemindersPage({ route }: RouteProps<'Reminders'>) {
                 title={t(`reminders.${emptyState}.title`)}
                 message={t(`reminders.${emptyState}.message`)}
               >
-                <Button
-                  label={t(`reminders.${emptyState}.action`)}
-                  onPress={createReminder ?? openNewParameter}
+                <CreateButton
+                  action={
+                    createReminder && {
+                      label: t('reminders.empty.action'),
+                      onPress: createReminder,
+                    }
+                  }
                 />
               </EmptyState>
             )}

@@ -12,6 +12,7 @@ import type { SqlExecutor } from '../../services/sql';
 import type { Parameter } from '../../types';
 import { NotFoundPage } from '../notFound/NotFoundPage';
 import type { RouteProps } from '../routes';
+import { CreateButton } from '../shared/CreateButton';
 import { ReportActions } from './ReportActions';
 import { ReportOptions } from './ReportOptions';
 import { ReportPreview } from './ReportPreview';
@@ -62,7 +63,9 @@ export function ReportPage({ route }: RouteProps<'Report'>) {
           icon="document"
           title={t('report.noParameters.title')}
           message={t('report.noParameters.message')}
-        />
+        >
+          <CreateButton />
+        </EmptyState>
       </StackScreen>
     );
   }

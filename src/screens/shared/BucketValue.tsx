@@ -5,6 +5,7 @@ import { Icon } from '../../components/icons/Icon';
 import type { IconName } from '../../components/icons/iconPaths';
 import { useFormatter } from '../../context/formatter';
 import { getAggregate } from '../../domain/aggregation';
+import { SECONDS_PER_MINUTE } from '../../domain/duration';
 import { getShadeAggregation, isCountAggregation, type ShadedBucket } from '../../domain/shading';
 import type { Formatter } from '../../i18n/formatter';
 import { joinValue } from '../../i18n/valueFormat';
@@ -14,7 +15,6 @@ import type { Aggregation, Parameter, ParameterType } from '../../types';
 export const MAX_CELL_FONT_SCALE = 1.2;
 
 const MAX_TEXT_LENGTH = 6;
-const SECONDS_PER_MINUTE = 60;
 const SINGLE_ENTRY_ICONS: Partial<Record<ParameterType, IconName>> = {
   boolean: 'check',
   text: 'document',

@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listWidgetSources } from '../../actions/widgets/publishSnapshot';
 import type { WidgetDraft } from '../../actions/widgets/widgetConfigs';
-import { Button, IconButton } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { StackScreen } from '../../components/Screen';
@@ -14,6 +13,7 @@ import { useLiveQuery } from '../../context/useLiveQuery';
 import type { SqlExecutor } from '../../services/sql';
 import type { WidgetHost } from '../../services/widgets';
 import { NotFoundPage } from '../notFound/NotFoundPage';
+import { CreateButton } from '../shared/CreateButton';
 import { LockedPage } from '../shared/LockedPage';
 import { PlacementSteps } from './PlacementSteps';
 import { SetupList } from './SetupList';
@@ -22,18 +22,13 @@ import { createWidgetDraft, WidgetEditorSheet } from './WidgetEditorSheet';
 /** `onCreate` is absent while there is no parameter for a widget to show. */
 function NoSetups({ onCreate }: { onCreate?(): void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <EmptyState
       icon="widget"
       title={t('widgets.empty.title')}
       message={t(onCreate ? 'widgets.empty.message' : 'widgets.noParameters.message')}
     >
-      <Button
-        icon="plus"
-        label={t(onCreate ? 'widgets.create' : 'widgets.noParameters.action')}
-        onPress={onCreate ?? (() => navigation.navigate('ParameterCreate'))}
-      />
+      <CreateButton action={onCreate && { label: t('widgets.create'), onPress: onCreate }} />
     </EmptyState>
   );
 }

@@ -38,7 +38,7 @@ export function GoalCard({ history, style, onEdit }: GoalCardProps) {
   const formatDate = (date: IsoDate) => formatter.formatShortDay(parseIsoDate(date), today);
   const caption = joinCaption(
     progress && t(`format.currentPeriod.${goal.period}`),
-    progress?.summary && joinValue(formatter.formatSummary(parameter, progress.summary)),
+    progress?.summary && joinValue(formatter.formatExactSummary(parameter, progress.summary)),
     status === 'paused' && t('goals.statuses.paused'),
     status === 'upcoming' && t('goals.startsOn', { date: formatDate(goal.startDate) }),
     goal.endDate &&
