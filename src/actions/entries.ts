@@ -5,10 +5,10 @@ import { validateEntryValue, type ValueInput } from '../domain/entryValue';
 import { TEXT_LIMITS } from '../domain/text';
 import { createTimestamp } from '../domain/time';
 import { validateOptionalText, ValidationError } from '../domain/validation';
-import type { EntryRecord, Timestamp } from '../types';
+import type { EntryRecord, Parameter, Timestamp } from '../types';
 import type { ActionContext, Undo } from './actionContext';
 import { createId } from './createId';
-import { requireRecord } from './requireRecord';
+import { assertTypeUnchanged, requireRecord } from './requireRecord';
 
 export interface NewEntry {
   parameterId: string;
@@ -62,9 +62,13 @@ export async function addEntries(
   return { entries, undo: () => store.write(db => deleteEntryRows(db, entryIds)) };
 }
 
-function restoreEntry({ store, services }: ActionContext, entry: EntryRecord): Promise<void> {
+function restoreEntry(
+  { store, services }: ActionContext,
+  entry: EntryRecord,
+  parameter: Parameter,
+): Promise<void> {
   return store.write(async db => {
-    requireRecord(await parameterTable.find(db, entry.parameterId));
+    await assertTypeUnchanged(db, parameter);
     await upsertEntries(db, [{ ...entry, updatedAt: services.clock.getNowMs() }]);
   });
 }
@@ -89,14 +93,15 @@ export function editEntry(
       updatedAt: nowMs,
     };
     await upsertEntries(db, [entry]);
-    return { entry, undo: () => restoreEntry(context, storedEntry) };
+    return { entry, undo: () => restoreEntry(context, storedEntry, parameter) };
   });
 }
 
 export function deleteEntry(context: ActionContext, entryId: string): Promise<Undo> {
   return context.store.write(async db => {
     const storedEntry = requireRecord(await findEntry(db, entryId));
+    const parameter = requireRecord(await parameterTable.find(db, storedEntry.parameterId));
     await deleteEntryRows(db, [entryId]);
-    return () => restoreEntry(context, storedEntry);
+    return () => restoreEntry(context, storedEntry, parameter);
   });
 }

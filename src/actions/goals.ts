@@ -3,10 +3,10 @@ import { goalTable, parameterTable } from '../db/tables';
 import { hasProEntitlement } from '../domain/entitlement';
 import { validateGoal } from '../domain/goals';
 import { ValidationError } from '../domain/validation';
-import type { Goal } from '../types';
+import type { Goal, Parameter } from '../types';
 import type { ActionContext, Undo } from './actionContext';
 import { createId } from './createId';
-import { requireRecord } from './requireRecord';
+import { assertTypeUnchanged, requireRecord } from './requireRecord';
 
 type GoalDraft = Omit<Goal, 'id' | 'updatedAt'>;
 
@@ -28,16 +28,17 @@ export function saveGoal(
 }
 
 export function deleteGoal({ store, services }: ActionContext, goalId: string): Promise<Undo> {
-  function restoreGoal(goal: Goal): Promise<void> {
+  function restoreGoal(goal: Goal, parameter: Parameter): Promise<void> {
     return store.write(async db => {
-      requireRecord(await parameterTable.find(db, goal.parameterId));
+      await assertTypeUnchanged(db, parameter);
       await goalTable.upsert(db, { ...goal, updatedAt: services.clock.getNowMs() });
     });
   }
 
   return store.write(async db => {
     const goal = requireRecord(await goalTable.find(db, goalId));
+    const parameter = requireRecord(await parameterTable.find(db, goal.parameterId));
     await goalTable.delete(db, goalId);
-    return () => restoreGoal(goal);
+    return () => restoreGoal(goal, parameter);
   });
 }

@@ -1,4 +1,10 @@
-import { type Aggregation, AGGREGATIONS, type ChartType, type ParameterType } from '../types';
+import {
+  type Aggregation,
+  AGGREGATIONS,
+  type ChartType,
+  type Parameter,
+  type ParameterType,
+} from '../types';
 
 interface TypeCapabilities {
   /** Values are in `numValue`, and the type has the six statistics and goals. */
@@ -28,3 +34,7 @@ export const TYPE_CAPABILITIES: Record<ParameterType, TypeCapabilities> = {
   },
   text: { isNumeric: false, aggregations: ['count', 'last'], chartTypes: [] },
 };
+
+export function hasSameValueType(a: Parameter, b: Parameter): boolean {
+  return a.type === b.type && a.duration === b.duration;
+}

@@ -9,7 +9,13 @@ export type Violation =
     }
   | { code: 'nameRequired' | 'nameTaken' | 'recordMissing' | 'futureTime' | 'parameterLimit' }
   | {
-      code: 'maxBelowMin' | 'rangeHasNoValue' | 'optionsRequired' | 'optionRepeated' | 'typeLocked';
+      code:
+        | 'maxBelowMin'
+        | 'rangeHasNoValue'
+        | 'optionsRequired'
+        | 'optionRepeated'
+        | 'typeLocked'
+        | 'typeChanged';
     }
   | { code: 'proRequired' | 'goalUnsupported' | 'targetNotPositive' | 'endBeforeStart' }
   | { code: 'weekdayRequired' }

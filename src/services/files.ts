@@ -13,7 +13,7 @@ export interface OutputFile {
 export interface PickedFile {
   name: string;
   byteLength: number;
-  /** False when the platform cannot hold the content in one string. */
+  /** False when the content is too large for one `JSON.parse` call on this platform. */
   fitsInString: boolean;
   /**
    * Decodes the file as UTF-8 without its BOM, and passes each chunk with the number of bytes read

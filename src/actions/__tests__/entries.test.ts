@@ -1,6 +1,7 @@
 import { countEntries, listEntries } from '../../db/entries';
 import { createTestContext } from '../../test-utils/testContext';
 import { addEntries, deleteEntry, editEntry } from '../entries';
+import { updateParameter } from '../parameters';
 
 const listWeights = ({ store }) => store.read(db => listEntries(db, 'weight', { limit: 10 }));
 
@@ -58,6 +59,18 @@ test('Undo reverts an edit', async () => {
   const { undo } = await editEntry(context, entry.id, { value: 70, note: 'Typo' });
   await undo();
   expect(await listWeights(context)).toEqual([entry]);
+});
+
+test('Undo refuses to restore an entry after its parameter has changed type', async () => {
+  const { context, entry } = await createContextWithEntry();
+  const undo = await deleteEntry(context, entry.id);
+  await updateParameter(context, 'weight', {
+    name: 'Weight',
+    type: 'text',
+    color: '#8DC28A',
+    groupId: null,
+  });
+  await expect(undo()).rejects.toMatchObject({ violation: { code: 'typeChanged' } });
 });
 
 test('Undo restores a deleted entry', async () => {

@@ -52,10 +52,3 @@ export async function streamFileText(
     throw new FileError({ code: readRatio === 1 ? 'truncated' : 'notUtf8' }, { cause });
   }
 }
-
-/** The whole text without its BOM. `file.fitsInString` must be true. */
-export async function readFileText(file: PickedFile, monitor: TransferMonitor): Promise<string> {
-  const chunks: string[] = [];
-  await streamFileText(file, monitor, chunk => chunks.push(chunk));
-  return chunks.join('');
-}

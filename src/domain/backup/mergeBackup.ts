@@ -1,7 +1,8 @@
 import { v5 as createUuidV5 } from 'uuid';
 import type { Parameter, Settings } from '../../types';
+import { hasSameValueType } from '../parameterTypes';
 import type { ImportResult, MergeCounts } from '../transfer/importResult';
-import { admitParameters } from '../transfer/incomingParameters';
+import { resolveIncomingParameters } from '../transfer/incomingParameters';
 import { type BackupRecords, TABLE_NAMES } from './format';
 import {
   type Aliases,
@@ -28,10 +29,6 @@ interface MergedBackup {
   records: BackupRecords;
   parameterAliases: Aliases;
   result: Omit<ImportResult, 'entries'>;
-}
-
-function hasSameValueType(a: Parameter, b: Parameter): boolean {
-  return a.type === b.type && a.duration === b.duration;
 }
 
 function hasGoals({ goals }: BackupRecords, parameterId: string): boolean {
@@ -104,7 +101,7 @@ export function mergeBackup(localState: LocalState, backup: Backup): MergedBacku
   const incoming = applyParameterAliases(backup.records, parameterAliases);
   const groups = mergeByIdAndName(local.groups, incoming.groups);
   const tags = mergeByIdAndName(local.tags, incoming.tags);
-  const { parameters, archivedNames, renames } = admitParameters(
+  const { parameters, archivedNames, renames } = resolveIncomingParameters(
     local.parameters,
     selectNewerRecords(local.parameters, incoming.parameters),
     localState.isPro,

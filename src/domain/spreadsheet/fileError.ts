@@ -1,6 +1,7 @@
-// The preview holds every cell in memory. A million exported entries take about 50 MB.
+// The preview holds about 100 bytes per cell in memory. A million exported entries have four
+// million cells and take about 50 MB.
 export const MAX_SPREADSHEET_MEGABYTES = 100;
-export const MAX_LINE_COUNT = 2_000_000;
+export const MAX_CELL_COUNT = 5_000_000;
 export const MAX_COLUMN_COUNT = 250;
 
 const SIGNATURE_LENGTH = 16;
@@ -18,7 +19,7 @@ type FileErrorReason =
   | 'datesInHeader'
   | 'noValues'
   | 'misalignedHeader'
-  | 'tooManyLines'
+  | 'tooManyCells'
   | 'tooManyColumns';
 
 /** The file as a whole cannot be imported. */

@@ -27,7 +27,7 @@ const HEADER_WORDS = {
     waarde värde wartość значение`),
   unit: createWordSet('unit units einheit unité unidad unidade unità eenheid enhet'),
   /** Columns that number or locate the rows and measure nothing. */
-  bookkeeping:
+  metadata:
     createWordSet(`id uuid nr index day weekday dayofweek dow week month year wochentag monat jahr
     timezone tz offset timeoffset lat lng lon latitude longitude device serialnumber`),
   rating: createWordSet('mood rating stars quality stimmung laune bewertung humeur ánimo umore'),

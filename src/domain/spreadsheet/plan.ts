@@ -127,7 +127,7 @@ export async function planImport(
         ...context,
         rows: sheet.rows,
         rowTimes,
-        takeNote: notes.takeNote,
+        consumeNote: notes.consumeNote,
         checkpoint: () => checkpoint(0.5 + (0.5 * index) / assignments.length),
       }),
     );

@@ -99,7 +99,7 @@ function appendUndatedSection(sheet: Sheet, section: Section): void {
 }
 
 /** Rejects a sheet whose dates run along one row, with a row for each measure below it. */
-function assertDatesRunDown(tableRows: readonly TableRow[]): void {
+function assertNotTransposed(tableRows: readonly TableRow[]): void {
   const dateCounts = tableRows
     .slice(0, TRANSPOSITION_SAMPLE_SIZE)
     .map(({ cells }) => cells.slice(0, MAX_COLUMN_COUNT).filter(isDateText).length);
@@ -121,7 +121,7 @@ export async function readSheet(
   context: LayoutContext,
   checkpoint: Checkpoint,
 ): Promise<Sheet> {
-  assertDatesRunDown(table.rows);
+  assertNotTransposed(table.rows);
   const sheet: Sheet = {
     presetId: null,
     rows: [],

@@ -2,7 +2,7 @@ import { greatest } from 'd3-array';
 import Papa from 'papaparse';
 import { isDateText, parseDateFields } from './cells/dateCell';
 import type { ProgressCheckpoint } from './checkpoint';
-import { assertDelimitedText, MAX_LINE_COUNT, SpreadsheetFileError } from './fileError';
+import { assertDelimitedText, MAX_CELL_COUNT, SpreadsheetFileError } from './fileError';
 import { hasHeaderWord } from './headers';
 
 export interface TableRow {
@@ -29,9 +29,13 @@ const DELIMITER_DECLARATION = /^"?sep=(.)"?[,;\t]*(?=\n)/i;
 const DELIMITER_SAMPLE_LENGTH = 20_000;
 const CHUNK_LENGTH = 100_000;
 
-function countLineEnds(text: string): number {
+function countCharacter(text: string, character: string): number {
   let count = 0;
-  for (let index = text.indexOf('\n'); index >= 0; index = text.indexOf('\n', index + 1)) {
+  for (
+    let index = text.indexOf(character);
+    index >= 0;
+    index = text.indexOf(character, index + 1)
+  ) {
     count += 1;
   }
   return count;
@@ -113,11 +117,13 @@ export async function parseTable(fileText: string, checkpoint: ProgressCheckpoin
   assertDelimitedText(fileText);
   // Concatenated files have a BOM at each start.
   const normalizedText = fileText.replace(/\r\n?/g, '\n').replace(/^\uFEFF+/gm, '');
-  if (countLineEnds(normalizedText) > MAX_LINE_COUNT) {
-    throw new SpreadsheetFileError('tooManyLines');
-  }
   const declaredDelimiter = DELIMITER_DECLARATION.exec(normalizedText)?.[1];
   const delimiter = declaredDelimiter ?? detectDelimiter(normalizedText);
+  const cellCount =
+    countCharacter(normalizedText, delimiter) + countCharacter(normalizedText, '\n');
+  if (cellCount > MAX_CELL_COUNT) {
+    throw new SpreadsheetFileError('tooManyCells');
+  }
   const text = removePaddingBeforeQuotes(
     `${normalizedText.replace(DELIMITER_DECLARATION, '')}\n`,
     delimiter,
@@ -133,7 +139,7 @@ export async function parseTable(fileText: string, checkpoint: ProgressCheckpoin
         if (cells.some(Boolean)) {
           rows.push({ lineNumber, cells, hasQuoteError });
         }
-        lineNumber += countLineEnds(rowText);
+        lineNumber += countCharacter(rowText, '\n');
       }
     }
     await checkpoint(startIndex / text.length);

@@ -26,7 +26,7 @@ export interface ColumnAssignment extends Pick<
   column: SheetColumn;
 }
 
-function fitName(name: string): string {
+function normalizeName(name: string): string {
   return truncateText(sanitizeText(name), TEXT_LIMITS.parameterName).trimEnd();
 }
 
@@ -51,7 +51,7 @@ function proposeParameter(
   { parameters, getUntitledName }: TargetContext,
 ): { match: Parameter | undefined; suggestion: NewParameterTarget } {
   const format = { kind: inferValueKind(column), unit: findColumnUnit(column) };
-  const baseName = fitName(column.name) || getUntitledName(column.index + 1);
+  const baseName = normalizeName(column.name) || getUntitledName(column.index + 1);
   const findParameter = (name: string) =>
     parameters.find(parameter => getNameKey(parameter.name) === getNameKey(name));
 
@@ -61,10 +61,10 @@ function proposeParameter(
     takenNames.push(name);
     name =
       takenNames.length === 1 && format.unit
-        ? fitName(`${baseName} (${format.unit})`)
+        ? normalizeName(`${baseName} (${format.unit})`)
         : addNameSuffix(baseName, new Set(takenNames.map(getNameKey)));
   }
-  const match = [fitName(column.title), ...takenNames]
+  const match = [normalizeName(column.title), ...takenNames]
     .filter(takenName => !claimedKeys.has(getNameKey(takenName)))
     .map(findParameter)
     .find(parameter => parameter && isCompatible(parameter, column, format));

@@ -3,7 +3,7 @@ import { countAvailableSlots } from '../entitlement';
 import { getNameKey, TEXT_LIMITS, truncateText } from '../text';
 import type { ImportResult } from './importResult';
 
-type Admission = Pick<ImportResult, 'archivedNames' | 'renames'> & { parameters: Parameter[] };
+type Resolution = Pick<ImportResult, 'archivedNames' | 'renames'> & { parameters: Parameter[] };
 
 /** The first of "Weight (2)", "Weight (3)" … whose key is not in `takenKeys`. */
 export function addNameSuffix(
@@ -24,11 +24,11 @@ export function addNameSuffix(
  * Applies the name suffix and the free limit to the parameters that an import will write, and
  * returns them in the same order. One that has a local parameter's id replaces it.
  */
-export function admitParameters(
+export function resolveIncomingParameters(
   localParameters: readonly Parameter[],
   incomingParameters: readonly Parameter[],
   isPro: boolean,
-): Admission {
+): Resolution {
   const incomingIds = new Set(incomingParameters.map(({ id }) => id));
   const activeLocalIds = new Set(
     localParameters.filter(({ archived }) => !archived).map(({ id }) => id),
@@ -45,14 +45,14 @@ export function admitParameters(
   ]);
 
   const occurrenceCounts = new Map<string, number>();
-  const admission: Admission = { parameters: [], archivedNames: [], renames: [] };
+  const resolution: Resolution = { parameters: [], archivedNames: [], renames: [] };
   for (const parameter of incomingParameters) {
     let { name, archived } = parameter;
     if (usedKeys.has(getNameKey(name))) {
       const occurrenceCount = (occurrenceCounts.get(name) ?? 1) + 1;
       occurrenceCounts.set(name, occurrenceCount);
       name = addNameSuffix(name, reservedKeys, occurrenceCount);
-      admission.renames.push({ oldName: parameter.name, newName: name });
+      resolution.renames.push({ oldName: parameter.name, newName: name });
     }
     usedKeys.add(getNameKey(name));
     reservedKeys.add(getNameKey(name));
@@ -60,11 +60,11 @@ export function admitParameters(
     const needsSlot = !archived && !activeLocalIds.has(parameter.id);
     if (needsSlot && slotCount === 0) {
       archived = true;
-      admission.archivedNames.push(name);
+      resolution.archivedNames.push(name);
     } else if (needsSlot) {
       slotCount -= 1;
     }
-    admission.parameters.push({ ...parameter, name, archived });
+    resolution.parameters.push({ ...parameter, name, archived });
   }
-  return admission;
+  return resolution;
 }

@@ -52,7 +52,7 @@ export const spreadsheet = {
     noValues: 'It has no rows with values.',
     misalignedHeader:
       'Its header has more names than its rows have values. Remove the commas from the habit names in the first line.',
-    tooManyLines: 'It has more than {{maxLineCount}} lines. Split it into smaller files.',
+    tooManyCells: 'It has more than {{maxCellCount}} cells. Split it into smaller files.',
     tooManyColumns: 'It has more than {{maxColumnCount}} columns or measures. Remove some of them.',
   },
   summary: {

@@ -15,6 +15,7 @@ export const violations = {
   rangeHasNoValue: 'No value fits this range. Widen it, or allow more decimals.',
   optionsRequired: 'Add at least one option',
   optionRepeated: 'Give each option a different name',
+  typeChanged: 'This can’t be restored, because its parameter has another type now',
   typeLocked: 'The type can’t change once there are entries',
   textTooLong: 'Use {{maxLength}} characters or fewer',
   futureTime: 'Choose a time that isn’t in the future',

@@ -10,8 +10,8 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { useFormatter } from '../../context/formatter';
 import { createThemedStyles } from '../../context/theme';
 import {
+  MAX_CELL_COUNT,
   MAX_COLUMN_COUNT,
-  MAX_LINE_COUNT,
   type SpreadsheetFileError,
 } from '../../domain/spreadsheet/fileError';
 import { SPACE } from '../../theme';
@@ -29,7 +29,7 @@ function FileErrorCard({ error }: { error: SpreadsheetFileError }) {
   const styles = useStyles();
   const title = t('spreadsheet.fileErrorTitle');
   const message = t(`spreadsheet.fileErrors.${error.reason}`, {
-    maxLineCount: formatNumber(MAX_LINE_COUNT),
+    maxCellCount: formatNumber(MAX_CELL_COUNT),
     maxColumnCount: formatNumber(MAX_COLUMN_COUNT),
   });
   useAnnouncement(`${title}. ${message}`);

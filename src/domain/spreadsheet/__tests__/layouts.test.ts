@@ -132,7 +132,7 @@ test.each([
   ['noValues', 'Date,Weight'],
   ['noValues', 'Date,Weight\n2024-03-05,'],
   ['tooManyColumns', `Date${',a'.repeat(250)}\n2024-03-05${',2'.repeat(250)}`],
-  ['tooManyLines', '\n'.repeat(2_000_001)],
+  ['tooManyCells', '1,2,3,4,5\n'.repeat(1_000_001)],
 ])('refuses a file as %s', async (reason, text) => {
   await expect(planText(text)).rejects.toMatchObject({ reason });
 });

@@ -48,7 +48,7 @@ function hasTimeHeader({ header }: Candidate): boolean {
 }
 
 /** "7.30" passes for a time only under a time header. */
-function holdsClockTimes(column: Candidate): boolean {
+function hasClockTimes(column: Candidate): boolean {
   const isClockTime = (cell: string) =>
     parseTimeOfDay(cell) !== null && (cell.includes(':') || hasTimeHeader(column));
   return (
@@ -95,7 +95,7 @@ export function chooseTimeColumn(
       isBesideDate: date.indexes.some(dateIndex => Math.abs(dateIndex - index) === 1),
     }))
     .filter(({ index, sample }) => !date.indexes.includes(index) && sample.length > 0);
-  const candidates = otherColumns.filter(holdsClockTimes);
+  const candidates = otherColumns.filter(hasClockTimes);
   const column =
     candidates.find(({ header }) => isHeaderOf('timeOfDay', header)) ??
     candidates.find(hasTimeHeader) ??

@@ -26,10 +26,10 @@ function getDefaultRole(
   if (isHeaderOf('note', header) || /\b(?:notes?|comments?|description)$/i.test(header)) {
     return 'note';
   }
-  const isBookkeeping = isHeaderOf('bookkeeping', header) || /^(?:#|no\.)$|[\s_]id$/i.test(header);
+  const isMetadata = isHeaderOf('metadata', header) || /^(?:#|no\.)$|[\s_]id$/i.test(header);
   // Data frames are saved with their row numbers in an untitled first column.
   const isRowNumber = index === 0 && header === '' && /^[01]$/.test(samples[0]?.[0] ?? '');
-  return isDateColumn || isBookkeeping || isRowNumber ? 'ignored' : 'value';
+  return isDateColumn || isMetadata || isRowNumber ? 'ignored' : 'value';
 }
 
 function isBloodPressure(cell: string): boolean {

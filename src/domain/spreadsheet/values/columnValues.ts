@@ -22,7 +22,7 @@ export interface ValueContext extends ReaderContext {
   rows: readonly SheetRow[];
   rowTimes: readonly (RowTime | LineProblem)[];
   /** The note for an entry of the row at `rowIndex`. */
-  takeNote(rowIndex: number): string | null;
+  consumeNote(rowIndex: number): string | null;
 }
 
 export interface ColumnValues {
@@ -110,7 +110,7 @@ export async function readColumnValues(
       problems.push({ lineNumber, cause: reading.cause, text, columnTitle });
     } else {
       const { value, adjustment } = reading;
-      const note = context.takeNote(rowIndex);
+      const note = context.consumeNote(rowIndex);
       entries.push({
         time,
         numValue: typeof value === 'number' ? value : null,

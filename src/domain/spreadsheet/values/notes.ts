@@ -15,7 +15,7 @@ export async function collectNotes(noteColumns: readonly SheetColumn[], checkpoi
   const shortenedRows = new Set<number>();
 
   return {
-    takeNote(rowIndex: number): string | null {
+    consumeNote(rowIndex: number): string | null {
       const fullNote = notesByRow.get(rowIndex);
       if (!fullNote) {
         return null;
@@ -28,7 +28,7 @@ export async function collectNotes(noteColumns: readonly SheetColumn[], checkpoi
       return note;
     },
 
-    /** Call it after the last `takeNote`. */
+    /** Call it after the last `consumeNote`. */
     listAdjustments(): Adjustment[] {
       const columnTitle = noteColumns.map(column => column.title).join(', ');
       const adjustments: Adjustment[] = [

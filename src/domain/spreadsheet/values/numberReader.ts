@@ -67,7 +67,7 @@ function chooseMarkRole(
   });
 }
 
-/** Returns a parser that reads each number of `column` in the light of all the others. */
+/** Returns a parser that reads each number of `column` with the marks of the whole column. */
 export async function createLiteralParser(
   column: SheetColumn,
   { questionnaire, checkpoint }: ReaderContext,

@@ -65,18 +65,11 @@ interface ImportResultSheetProps {
   result: ImportResult;
   /** Buttons below "Done". */
   extraActions?: ReactNode;
-  /** Content below the counts. */
-  children?: ReactNode;
   onClose(): void;
 }
 
 /** Render it in a `SheetPortal`. */
-export function ImportResultSheet({
-  result,
-  extraActions,
-  children,
-  onClose,
-}: ImportResultSheetProps) {
+export function ImportResultSheet({ result, extraActions, onClose }: ImportResultSheetProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { entries, parameters, otherRecords, archivedNames, renames } = result;
@@ -126,7 +119,6 @@ export function ImportResultSheet({
           })}
         />
       )}
-      {children}
       {allCounts.some(({ skipped }) => skipped > 0) && (
         <AppText variant="caption" tone="quiet">
           {t('backup.result.skippedHint')}
