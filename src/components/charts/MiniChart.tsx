@@ -37,7 +37,7 @@ export const MiniChart = memo(function CardSizedChart({
     const points = listBucketPoints(buckets, getNumericAggregation(parameter));
     const plot = { width, height, color, points, intervals: buckets.map(convertRangeToInterval) };
     return mark === 'line'
-      ? listMiniLineShapes(plot, trend)
+      ? listMiniLineShapes(plot, trend, { isConnected: parameter.type !== 'boolean' })
       : listMiniBarShapes(plot, today, palette.hairline);
   }
 

@@ -3,9 +3,10 @@ import { scaleLinear } from 'd3-scale';
 import { getMidpoint, type Interval, type SeriesPoint } from '../../../domain/series';
 import { getBarWidth } from './layout';
 import { END_DOT_RADIUS, listLineShapes } from './markShapes';
-import { createBarPath } from './paths';
+import { createBarPath, createDotsPath } from './paths';
 import type { PathShape, Shape } from './types';
 
+const DOT_RADIUS = 2.25;
 const LINE_INSET = END_DOT_RADIUS + 1;
 
 interface MiniPlot {
@@ -20,6 +21,7 @@ interface MiniPlot {
 export function listMiniLineShapes(
   { width, height, color, intervals, points }: MiniPlot,
   trend: readonly SeriesPoint[],
+  { isConnected = true } = {},
 ): Shape[] {
   const [firstX = 0, lastX = 0] = extent(intervals, getMidpoint);
   const [min = 0, max = 0] = extent([...points, ...trend], point => Number(point.value));
@@ -30,6 +32,9 @@ export function listMiniLineShapes(
     x: getX(getMidpoint(point)),
     y: getY(Number(point.value)),
   });
+  if (!isConnected) {
+    return [{ kind: 'path', d: createDotsPath(points.map(projectPoint), DOT_RADIUS), fill: color }];
+  }
   return listLineShapes({
     points: points.map(projectPoint),
     trend: trend.map(projectPoint),
