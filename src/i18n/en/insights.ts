@@ -8,6 +8,8 @@ export const insights = {
     none: 'For no parameter: only logged days are used',
     explanation:
       'Choose the parameters that you log only when they happen. For the others, a day without an entry is left out.',
+    outcomeHint:
+      'If you log {{name}} only when it happens, add it above, so that the days without it count too.',
     asNo: 'No entry means “no”',
     asZero: 'No entry means 0',
   },

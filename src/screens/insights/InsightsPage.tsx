@@ -31,6 +31,10 @@ function OutcomeInsights({ outcome, outcomes, onSelect }: OutcomeInsightsProps) 
   const fillableParameters = useCatalog().parameters.filter(
     parameter => canFillWithZeros(parameter) && (canBeFactor(parameter) || parameter === outcome),
   );
+  const suggestsZeroFill =
+    query.data?.analysis.findings.length === 0 &&
+    canFillWithZeros(outcome) &&
+    !query.data.zeroFilledIds.includes(outcome.id);
   return (
     <>
       <RowCard>
@@ -49,6 +53,11 @@ function OutcomeInsights({ outcome, outcomes, onSelect }: OutcomeInsightsProps) 
           />
         )}
       </RowCard>
+      {suggestsZeroFill && (
+        <AppText variant="caption" tone="quiet">
+          {t('insights.unlogged.outcomeHint', { name: outcome.name })}
+        </AppText>
+      )}
       <QueryView query={query}>
         {({ analysis, range }) => (
           <AnalysisResults analysis={analysis} outcome={outcome} range={range} />

@@ -46,7 +46,9 @@ export function UnloggedDaysRow({ parameters, zeroFilledIds, onChange }: Unlogge
                   key={id}
                   role="checkbox"
                   label={name}
-                  description={t(`insights.unlogged.${type === 'number' ? 'asZero' : 'asNo'}`)}
+                  description={t(
+                    `insights.unlogged.${['number', 'rating'].includes(type) ? 'asZero' : 'asNo'}`,
+                  )}
                   dotColor={color}
                   isSelected={zeroFilledIds.includes(id)}
                   onPress={() => onChange(id, !zeroFilledIds.includes(id))}
