@@ -12,7 +12,7 @@ import {
   widgetConfigTable,
 } from '../src/db/tables';
 import { getPresetColor } from '../src/domain/colors';
-import { TYPE_CAPABILITIES } from '../src/domain/parameterTypes';
+import { createParameterDraft } from '../src/domain/parameterDraft';
 import { MS_PER_MINUTE, resolveWallClock } from '../src/domain/time';
 import type { SqlExecutor } from '../src/services/sql';
 import type {
@@ -85,23 +85,13 @@ export function buildParameter(
   fields: Partial<Parameter> & { name: string },
   index = 0,
 ): Parameter {
-  const type = fields.type ?? 'number';
   return {
     id: createSlug(fields.name),
-    type,
-    unit: null,
-    min: null,
-    max: null,
-    decimals: type === 'number' ? 2 : 0,
-    duration: false,
-    options: null,
-    aggregation: TYPE_CAPABILITIES[type].aggregations[0],
-    color: getPresetColor(index),
-    groupId: null,
     archived: false,
     sortOrder: index,
     createdAt: 0,
     updatedAt: 0,
+    ...createParameterDraft({ color: getPresetColor(index), ...fields }),
     ...fields,
   };
 }

@@ -5,13 +5,13 @@ import {
   type ChartConfig,
   DEFAULT_CHART_CONFIG,
   getConfiguredRange,
-  isChartable,
   listChartParameters,
   type RangeChoice,
   resolveBucket,
   setChartParameters,
   WHOLE_HISTORY,
 } from '../domain/chartConfig';
+import { isChartable, isQuantity } from '../domain/parameterTypes';
 import { getTrailingRange } from '../domain/periods';
 import type { SqlExecutor } from '../services/sql';
 import type { DayNumber, DayRange, Parameter, Period } from '../types';
@@ -77,7 +77,7 @@ export async function loadSuggestedConfig(
   const preferred = [recentlyLogged, everLogged].find(list => list.length > 0) ?? candidates;
   const suggested = sort(
     preferred,
-    ({ type }) => (type === 'number' || type === 'rating' ? 0 : 1),
+    parameter => (isQuantity(parameter) ? 0 : 1),
     parameter => -countRecentDays(parameter),
   ).slice(0, SUGGESTED_PARAMETER_COUNT);
   const hasOnlyChoices = suggested.length > 0 && suggested.every(({ type }) => type === 'choice');

@@ -5,7 +5,7 @@ import { type MiniChartPlan, planMiniChart, resolveCardKind } from '../domain/da
 import { getMaxLatestDay } from '../domain/entryTime';
 import { getComparisonRange, getPeriodRange } from '../domain/periods';
 import { getQuickValues, type QuickValues } from '../domain/quickValues';
-import { listTrendPoints, type SeriesPoint, TREND_WINDOW_DAYS } from '../domain/series';
+import { getTrendRange, listTrendPoints, type SeriesPoint } from '../domain/series';
 import type { SqlExecutor } from '../services/sql';
 import type { Bucket, DashboardCard, Entry, Parameter, Summary } from '../types';
 import type { Catalog } from './catalog';
@@ -51,9 +51,9 @@ async function loadCardFigures(
   const plan =
     kind === 'miniChart' ? planMiniChart(parameter, period, { today, weekStart, isPro }) : null;
   const hasTrend = plan?.mark === 'line' && period === 'month';
-  const chartStartDay = (plan?.range ?? range).startDay - (hasTrend ? TREND_WINDOW_DAYS - 1 : 0);
+  const chartRange = hasTrend ? getTrendRange(plan.range) : (plan?.range ?? range);
   const days = await listDaySummaries(db, parameter.id, {
-    startDay: Math.min(comparisonRange.startDay, chartStartDay),
+    startDay: Math.min(comparisonRange.startDay, chartRange.startDay),
     endDay: range.endDay,
   });
   return {

@@ -1,7 +1,8 @@
 import { group, index } from 'd3-array';
 import { listAmountUsages, listDayTotals, listLastEntriesOnDay } from '../db/dayLog';
 import { getLatestEntries } from '../db/entries';
-import { isTotalParameter, selectUsualAmounts } from '../domain/quickValues';
+import { isSummedNumber } from '../domain/aggregation';
+import { selectUsualAmounts } from '../domain/quickValues';
 import type { SqlExecutor } from '../services/sql';
 import type { DayNumber, Entry, Parameter, Summary } from '../types';
 
@@ -29,7 +30,7 @@ export async function loadDayLog(
   day: DayNumber,
   maxLatestDay = day,
 ): Promise<DayLog> {
-  const totalParameterIds = parameters.filter(isTotalParameter).map(({ id }) => id);
+  const totalParameterIds = parameters.filter(isSummedNumber).map(({ id }) => id);
   const [dayTotals, dayEntries, latestEntries, amountUsages] = await Promise.all([
     listDayTotals(db, day),
     listLastEntriesOnDay(db, day, MAX_DAY_ENTRY_COUNT),

@@ -10,17 +10,17 @@ import {
   listAvailableBuckets,
   MAX_CHARTED_ENTRIES,
 } from '../domain/chartBuckets';
+import { isQuantity } from '../domain/parameterTypes';
 import { containsDay } from '../domain/periods';
 import type { PeriodSelection, SelectablePeriod } from '../domain/periodSelection';
 import {
   computeSpread,
   computeStreaks,
-  isQuantity,
   listMostFrequentValues,
   type Spread,
   type Streaks,
 } from '../domain/periodStatistics';
-import { TREND_WINDOW_DAYS } from '../domain/series';
+import { getTrendRange } from '../domain/series';
 import { parseIsoDate } from '../domain/time';
 import type { SqlExecutor } from '../services/sql';
 import type {
@@ -74,12 +74,9 @@ export async function loadParameterDetail(
 ): Promise<ParameterDetail> {
   const { parameter, selection, chartType } = request;
   const { today } = catalog;
-  const trendRange = {
-    ...selection.range,
-    startDay: selection.range.startDay - TREND_WINDOW_DAYS + 1,
-  };
+
   const [trendDays, loggedRange, distributions, choiceCounts, dayNotes, goals] = await Promise.all([
-    listDaySummaries(db, parameter.id, trendRange),
+    listDaySummaries(db, parameter.id, getTrendRange(selection.range)),
     getLoggedRange(db, [parameter.id]),
     loadDistributions(db, parameter, chartType, selection.range),
     parameter.type === 'choice' && chartType !== 'pie'

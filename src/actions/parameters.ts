@@ -12,6 +12,7 @@ import {
   type ParameterDraft,
   validateParameterDraft,
 } from '../domain/parameterDraft';
+import { hasSameValueType } from '../domain/parameterTypes';
 import { getNameKey, sanitizeText } from '../domain/text';
 import { ValidationError } from '../domain/validation';
 import type { SqlExecutor } from '../services/sql';
@@ -144,7 +145,7 @@ export function updateParameter(
     const stored = requireRecord(parameters.find(({ id }) => id === parameterId));
     const otherNames = parameters.filter(other => other !== stored).map(other => other.name);
     const parameter = { ...stored, ...validateParameterDraft(draft, otherNames), updatedAt };
-    if (parameter.type !== stored.type || parameter.duration !== stored.duration) {
+    if (!hasSameValueType(parameter, stored)) {
       await prepareTypeChange(db, parameterId);
     } else if (getTargetKind(parameter) !== getTargetKind(stored)) {
       // A target of 3 times would be read as a share of 300%.

@@ -2,11 +2,11 @@ import { sum } from 'd3-array';
 import { listHourTotals } from '../db/distributions';
 import { listEntries } from '../db/entries';
 import { readParameterEntryPages } from '../db/entryPages';
+import { isMeasurement } from '../domain/aggregation';
 import {
   type DayPartAverage,
   groupIntoMoments,
   hasRepeatedReadings,
-  isMeasurement,
   listDayPartAverages,
   MAX_TABLE_ENTRIES,
   type Moment,

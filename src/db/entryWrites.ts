@@ -1,5 +1,6 @@
 import { scaleValue } from '../domain/decimal';
-import { getDay, getMinuteOfDay } from '../domain/time';
+import { getEntryDay } from '../domain/entryTime';
+import { getMinuteOfDay } from '../domain/time';
 import type { SqlExecutor, SqlValue } from '../services/sql';
 import type { EntryRecord } from '../types';
 import { getSettings } from './settings';
@@ -46,7 +47,7 @@ function encodeEntry(
     parameterKey,
     entry.instantMs,
     entry.offsetMinutes,
-    getDay(entry, entry.dateOnly ? 0 : dayStartHour),
+    getEntryDay(entry, dayStartHour),
     entry.dateOnly ? null : Math.floor(getMinuteOfDay(entry) / 60),
     entry.numValue === null ? null : scaleValue(entry.numValue),
     entry.textValue,

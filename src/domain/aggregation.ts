@@ -11,21 +11,29 @@ import type {
 } from '../types';
 import { convertToFraction, roundHalfAwayFromZero, unscaleToFraction } from './decimal';
 import { SECONDS_PER_MINUTE } from './duration';
-import { TYPE_CAPABILITIES } from './parameterTypes';
+import { isQuantity, TYPE_CAPABILITIES } from './parameterTypes';
 import { containsDay, splitRange } from './periods';
 
 function combineBounds(a: number | null, b: number | null, select: typeof Math.min): number | null {
   return a === null || b === null ? (a ?? b) : select(a, b);
 }
 
+/** Orders entries by instant, and those with equal instants by insertion. */
+export function compareEntries(a: Summary['latest'], b: Summary['latest']): number {
+  return a.instantMs - b.instantMs || a.sequence - b.sequence;
+}
+
+export function getAverage({ scaledSum, count }: Pick<Summary, 'scaledSum' | 'count'>): Fraction {
+  return unscaleToFraction(scaledSum).div(count);
+}
+
 function mergeTwoSummaries(a: Summary, b: Summary): Summary {
-  const order = a.latest.instantMs - b.latest.instantMs || a.latest.sequence - b.latest.sequence;
   return {
     count: a.count + b.count,
     scaledSum: a.scaledSum + b.scaledSum,
     min: combineBounds(a.min, b.min, Math.min),
     max: combineBounds(a.max, b.max, Math.max),
-    latest: order > 0 ? a.latest : b.latest,
+    latest: compareEntries(a.latest, b.latest) > 0 ? a.latest : b.latest,
   };
 }
 
@@ -70,7 +78,7 @@ export function getAggregate(summary: Summary | null, aggregation: Aggregation):
     case 'sum':
       return unscaleToFraction(summary.scaledSum);
     case 'avg':
-      return unscaleToFraction(summary.scaledSum).div(summary.count);
+      return getAverage(summary);
     case 'min':
       return convertToFraction(summary.min);
     case 'max':
@@ -78,10 +86,6 @@ export function getAggregate(summary: Summary | null, aggregation: Aggregation):
     case 'last':
       return convertToFraction(summary.latest.numValue);
   }
-}
-
-export function isTotalAggregation(aggregation: Aggregation): boolean {
-  return aggregation === 'sum' || aggregation === 'count';
 }
 
 /** The aggregation to plot or compare: choice and text values can only be counted. */
@@ -105,4 +109,27 @@ export function getDisplayAggregate(
   return value && isDuration && aggregation === 'avg' && hasWholeMinutes(summary)
     ? roundHalfAwayFromZero(value.div(SECONDS_PER_MINUTE), 0).mul(SECONDS_PER_MINUTE)
     : value;
+}
+
+/** Whether the result grows with the length of the period. */
+export function isTotalAggregation(aggregation: Aggregation): aggregation is 'sum' | 'count' {
+  return aggregation === 'sum' || aggregation === 'count';
+}
+
+/** Whether the result is a number of entries, or of times that the answer was "Yes". */
+export function isCountAggregation(
+  { type }: Pick<Parameter, 'type'>,
+  aggregation: Aggregation,
+): boolean {
+  return aggregation === 'count' || (type === 'boolean' && aggregation === 'sum');
+}
+
+/** Whether each entry is a reading in its own right and not a part of a total. */
+export function isMeasurement(parameter: Parameter): boolean {
+  return isQuantity(parameter) && !isTotalAggregation(parameter.aggregation);
+}
+
+/** Whether each entry is an amount that adds to a sum. */
+export function isSummedNumber({ type, aggregation }: Parameter): boolean {
+  return type === 'number' && aggregation === 'sum';
 }

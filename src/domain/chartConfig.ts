@@ -1,7 +1,7 @@
 import type { ChartPreset, DayNumber, DayRange, LegendPosition, Parameter, Period } from '../types';
 import { listDrawablePeriods } from './chartBuckets';
 import { PRESET_COLORS } from './colors';
-import { TYPE_CAPABILITIES } from './parameterTypes';
+import { isChartable } from './parameterTypes';
 import { countDays, getTrailingRange } from './periods';
 import { getDefaultBucket } from './series';
 import { parseIsoDate } from './time';
@@ -32,10 +32,6 @@ export const DEFAULT_CHART_CONFIG: ChartConfig = {
   hourlyMetric: 'count',
   legendPosition: null,
 };
-
-export function isChartable(parameter: Parameter): boolean {
-  return TYPE_CAPABILITIES[parameter.type].chartTypes.length > 0;
-}
 
 function getChosenColor(config: ChartConfig, parameterId: string): string | null {
   return config.colors[config.parameterIds.indexOf(parameterId)] ?? null;

@@ -9,7 +9,7 @@ import {
   type Weekday,
 } from '../types';
 import { getNumericAggregation, isTotalAggregation } from './aggregation';
-import { TYPE_CAPABILITIES } from './parameterTypes';
+import { isChartable, isQuantity } from './parameterTypes';
 import { getPeriodRange, getTrailingRange } from './periods';
 
 const TRAILING_DAY_COUNTS: Record<Period, number> = { day: 7, week: 7, month: 30 };
@@ -25,21 +25,19 @@ export interface MiniChartPlan {
 }
 
 /** The card that a new parameter gets. */
-export function getDefaultCard({
-  type,
-  aggregation,
-}: Pick<Parameter, 'type' | 'aggregation'>): Pick<DashboardCard, 'kind' | 'period'> {
-  if (type !== 'number' && type !== 'rating') {
-    return { kind: 'latest', period: type === 'boolean' ? 'day' : 'week' };
+export function getDefaultCard(
+  parameter: Pick<Parameter, 'type' | 'aggregation'>,
+): Pick<DashboardCard, 'kind' | 'period'> {
+  if (!isQuantity(parameter)) {
+    return { kind: 'latest', period: parameter.type === 'boolean' ? 'day' : 'week' };
   }
-  return isTotalAggregation(aggregation)
+  return isTotalAggregation(parameter.aggregation)
     ? { kind: 'aggregate', period: 'day' }
     : { kind: 'miniChart', period: 'week' };
 }
 
-export function listCardKinds({ type }: Parameter): CardKind[] {
-  const hasChart = TYPE_CAPABILITIES[type].chartTypes.length > 0;
-  return CARD_KINDS.filter(kind => hasChart || kind !== 'miniChart');
+export function listCardKinds(parameter: Parameter): CardKind[] {
+  return CARD_KINDS.filter(kind => isChartable(parameter) || kind !== 'miniChart');
 }
 
 /** A card keeps its kind when its parameter changes to a type that has no charts. */

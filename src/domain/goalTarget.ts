@@ -1,18 +1,17 @@
 import type { Fraction } from 'fraction.js';
 import type { Goal, Parameter } from '../types';
+import { isCountAggregation } from './aggregation';
 import { convertToFraction, MAX_DECIMALS } from './decimal';
 import { type NumberRules, parseNumberField, RATINGS, validateNumber } from './entryValue';
 import type { NumberMarks } from './numberInput';
+import type { ValueType } from './parameterTypes';
 
 /** What a goal's target measures. It follows from the parameter's type and aggregation. */
 type TargetKind = 'amount' | 'duration' | 'count' | 'share' | 'yesOrNo';
 
-export function getTargetKind({
-  type,
-  aggregation,
-  duration,
-}: Pick<Parameter, 'type' | 'aggregation' | 'duration'>): TargetKind {
-  if (aggregation === 'count' || (type === 'boolean' && aggregation === 'sum')) {
+export function getTargetKind(parameter: ValueType & Pick<Parameter, 'aggregation'>): TargetKind {
+  const { type, aggregation, duration } = parameter;
+  if (isCountAggregation(parameter, aggregation)) {
     return 'count';
   }
   if (type === 'boolean') {

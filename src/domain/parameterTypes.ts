@@ -6,6 +6,8 @@ import {
   type ParameterType,
 } from '../types';
 
+export type ValueType = Pick<Parameter, 'type' | 'duration'>;
+
 interface TypeCapabilities {
   /** Values are in `numValue`, and the type has the six statistics and goals. */
   isNumeric: boolean;
@@ -35,6 +37,16 @@ export const TYPE_CAPABILITIES: Record<ParameterType, TypeCapabilities> = {
   text: { isNumeric: false, aggregations: ['count', 'last'], chartTypes: [] },
 };
 
-export function hasSameValueType(a: Parameter, b: Parameter): boolean {
+export function isChartable({ type }: Parameter): boolean {
+  return TYPE_CAPABILITIES[type].chartTypes.length > 0;
+}
+
+/** Only a quantity has a median, a standard deviation and a trend. */
+export function isQuantity({ type }: Pick<Parameter, 'type'>): boolean {
+  return type === 'number' || type === 'rating';
+}
+
+/** Whether a stored value or target means the same for both parameters. */
+export function hasSameValueType(a: ValueType, b: ValueType): boolean {
   return a.type === b.type && a.duration === b.duration;
 }

@@ -1,6 +1,6 @@
 import { deviation, max, median } from 'd3-array';
 import { Fraction } from 'fraction.js';
-import type { Aggregation, DayNumber, DayRange, DaySummary, Parameter, Weekday } from '../types';
+import type { Aggregation, DayNumber, DayRange, DaySummary, Weekday } from '../types';
 import { getAggregate, mergeSummaries } from './aggregation';
 import { unscaleToFraction } from './decimal';
 import type { ValueCount } from './distribution';
@@ -20,11 +20,6 @@ export interface Spread {
 export interface Streaks {
   currentDayCount: number;
   longestDayCount: number;
-}
-
-/** Only a quantity has a median, a standard deviation and a trend. */
-export function isQuantity({ type }: Parameter): boolean {
-  return type === 'number' || type === 'rating';
 }
 
 /** `scaledValues` are whole ten-thousandths. */

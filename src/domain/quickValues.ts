@@ -19,10 +19,6 @@ export interface AmountUsage {
   useCount: number;
 }
 
-export function isTotalParameter({ type, aggregation }: Parameter): boolean {
-  return type === 'number' && aggregation === 'sum';
-}
-
 /** An amount from the history may break a range or decimals setting that was changed since. */
 function isValidAmount({ min, max, decimals }: Parameter, amount: number): boolean {
   const exactAmount = convertToFraction(amount);

@@ -1,8 +1,7 @@
 import { groups, sort, sum } from 'd3-array';
 import type { Fraction } from 'fraction.js';
 import type { DaySummary, Entry, Parameter } from '../types';
-import { isTotalAggregation } from './aggregation';
-import { unscaleToFraction } from './decimal';
+import { compareEntries, getAverage, isMeasurement } from './aggregation';
 import type { HourTotal } from './series';
 import { getModulo, MS_PER_MINUTE } from './time';
 
@@ -22,11 +21,6 @@ export type DayPartAverage = (typeof DAY_PARTS)[number] & { count: number; avera
 /** Entries of different parameters that were logged together; the first gives the time. */
 export type Moment = [Entry, ...Entry[]];
 
-/** True where each entry is a reading in its own right and not a part of a total. */
-export function isMeasurement({ type, aggregation }: Parameter): boolean {
-  return ['number', 'rating'].includes(type) && !isTotalAggregation(aggregation);
-}
-
 export function hasRepeatedReadings(parameter: Parameter, days: readonly DaySummary[]): boolean {
   return isMeasurement(parameter) && days.some(day => day.count > 1);
 }
@@ -40,7 +34,7 @@ export function listDayPartAverages(hourTotals: readonly HourTotal[]): DayPartAv
     );
     const count = sum(totals, total => total.count);
     const scaledSum = totals.reduce((result, total) => result + total.scaledSum, 0n);
-    return count === 0 ? [] : { ...part, count, average: unscaleToFraction(scaledSum).div(count) };
+    return count === 0 ? [] : { ...part, count, average: getAverage({ scaledSum, count }) };
   });
 }
 
@@ -70,10 +64,7 @@ function canMergeMoments(earlier: Moment, later: Moment): boolean {
 
 /** Oldest first. Values that were saved one after the other within two minutes share a moment. */
 export function groupIntoMoments(entries: readonly Entry[]): Moment[] {
-  const sortedEntries = sort(
-    entries,
-    (a, b) => a.instantMs - b.instantMs || a.sequence - b.sequence,
-  );
+  const sortedEntries = sort(entries, compareEntries);
   const exactMoments = groups(sortedEntries, entry => entry.instantMs).flatMap(
     ([, simultaneousEntries]) => splitSimultaneousEntries(simultaneousEntries),
   );

@@ -1,10 +1,9 @@
 import type { Fraction } from 'fraction.js';
 import type { Aggregation, Bucket, DayRange, DaySummary, HourlyMetric, Period } from '../types';
-import { getAggregate } from './aggregation';
-import { unscaleToFraction } from './decimal';
+import { getAggregate, getAverage } from './aggregation';
 import { containsDay, countDays } from './periods';
 
-export const TREND_WINDOW_DAYS = 7;
+const TREND_WINDOW_DAYS = 7;
 const MAX_DAILY_RANGE_DAYS = 100;
 const MAX_WEEKLY_RANGE_DAYS = 400;
 
@@ -47,6 +46,11 @@ export function getDefaultBucket(range: DayRange): Period {
   return dayCount <= MAX_WEEKLY_RANGE_DAYS ? 'week' : 'month';
 }
 
+/** `range` with the earlier days that the trend of its first day needs. */
+export function getTrendRange({ startDay, endDay }: DayRange): DayRange {
+  return { startDay: startDay - TREND_WINDOW_DAYS + 1, endDay };
+}
+
 /** An empty bucket has no point, so that a chart never shows it as zero. */
 export function listBucketPoints(
   buckets: readonly Bucket[],
@@ -62,13 +66,13 @@ export function listHourPoints(hours: readonly HourTotal[], metric: HourlyMetric
   return hours.map(({ hour, count, scaledSum }) => ({
     start: hour,
     end: hour + 1,
-    value: metric === 'count' ? count : unscaleToFraction(scaledSum).div(count),
+    value: metric === 'count' ? count : getAverage({ scaledSum, count }),
   }));
 }
 
 /**
  * For each logged day of `range`, the mean of the logged days among it and the six calendar days
- * before. `days` must be in ascending order and should start six days before `range`.
+ * before. `days` must be in ascending order and should cover `getTrendRange(range)`.
  */
 export function listTrendPoints(
   days: readonly DaySummary[],

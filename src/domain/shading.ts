@@ -28,11 +28,6 @@ export function getShadeAggregation(parameter: Parameter): Aggregation {
     : getNumericAggregation(parameter);
 }
 
-/** Whether the result is a number of entries, or of times that the answer was "Yes". */
-export function isCountAggregation(parameter: Parameter, aggregation: Aggregation): boolean {
-  return aggregation === 'count' || (parameter.type === 'boolean' && aggregation === 'sum');
-}
-
 /** Divides the span from the lowest to the highest bucket into equal shade levels. */
 export function shadeBuckets(parameter: Parameter, buckets: readonly Bucket[]): Shading {
   const aggregation = getShadeAggregation(parameter);

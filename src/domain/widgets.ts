@@ -7,8 +7,9 @@ import type {
   WidgetDisplay,
   WidgetFill,
 } from '../types';
-import { getAggregate, getNumericAggregation } from './aggregation';
+import { getAggregate, getNumericAggregation, isSummedNumber } from './aggregation';
 import { TYPE_CAPABILITIES } from './parameterTypes';
+import { getTrailingRange } from './periods';
 import { countCodePoints } from './text';
 
 const CHART_DAY_COUNT = 7;
@@ -23,7 +24,7 @@ const MAX_UNIT_WIDTH = 56;
 type DailySummaries = readonly (Summary | null)[];
 
 export function getWidgetChartRange(today: DayNumber): DayRange {
-  return { startDay: today - CHART_DAY_COUNT + 1, endDay: today };
+  return getTrailingRange(today, CHART_DAY_COUNT);
 }
 
 /** "Today's total" counts the entries of a parameter whose values are not added up. */
@@ -32,7 +33,7 @@ export function getTotalAggregation(parameter: Parameter): Aggregation {
 }
 
 export function getDefaultWidgetDisplay(parameter: Parameter): WidgetDisplay {
-  return parameter.type === 'number' && parameter.aggregation === 'sum' ? 'todayTotal' : 'latest';
+  return isSummedNumber(parameter) ? 'todayTotal' : 'latest';
 }
 
 /** The largest size at which `value` and `unit` fit one line of the small widget. */

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { getAggregate } from '../domain/aggregation';
+import { getAggregate, isTotalAggregation } from '../domain/aggregation';
 import type { GoalProgress } from '../domain/goals';
 import { getDistanceToTarget, getTargetKind } from '../domain/goalTarget';
 import type { Goal, Parameter } from '../types';
@@ -26,7 +26,7 @@ export function createGoalFormatter(numbers: NumberFormatter, t: TFunction) {
     if (getTargetKind(parameter) === 'yesOrNo') {
       return t('goals.rule.yesOrNo', { target, period });
     }
-    if (aggregation === 'sum' || aggregation === 'count') {
+    if (isTotalAggregation(aggregation)) {
       return t(`goals.rule.total.${goal.comparison}`, { target, period });
     }
     const method = parameter.type === 'boolean' ? 'share' : aggregation;

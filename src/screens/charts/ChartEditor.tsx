@@ -11,11 +11,11 @@ import { SheetPortal } from '../../components/sheets/SheetPortal';
 import { useCatalog } from '../../context/catalog';
 import {
   type ChartConfig,
-  isChartable,
   listChartParameters,
   MAX_CHART_PARAMETERS,
   setChartParameters,
 } from '../../domain/chartConfig';
+import { isChartable } from '../../domain/parameterTypes';
 import { ParameterPickerSheet } from '../shared/ParameterPickerSheet';
 import { RangeControl } from '../shared/RangeControl';
 import { CreateButton } from '../shared/CreateButton';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { ParameterDayLog } from '../../actions/dayLog';
 import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
-import { isTotalParameter } from '../../domain/quickValues';
+import { isSummedNumber } from '../../domain/aggregation';
 import { joinCaption, joinValue } from '../../i18n/valueFormat';
 import type { Entry, Parameter } from '../../types';
 
@@ -39,11 +39,11 @@ export function useRowCaption(parameter: Parameter, log: ParameterDayLog): strin
   }
   const countText = formatter.formatEntryCount(summary.count);
   const canListEntries = summary.count === lastDayEntries.length && !isFreeText;
-  if (canListEntries && !isTotalParameter(parameter)) {
+  if (canListEntries && !isSummedNumber(parameter)) {
     return joinCaption(countText, lastDayEntries.map(formatListItem).join(', '));
   }
   return joinCaption(
-    isTotalParameter(parameter) && joinValue(formatter.formatSummary(parameter, summary)),
+    isSummedNumber(parameter) && joinValue(formatter.formatSummary(parameter, summary)),
     countText,
     lastTime && t('log.row.lastTime', { time: lastTime }),
   );

@@ -10,7 +10,7 @@ import { createSeries } from '../../components/charts/builders/chartSpec';
 import type { ChartSeries, ChartSpec } from '../../components/charts/geometry/types';
 import { SeriesChart } from '../../components/charts/SeriesChart';
 import { useChartContext } from '../../components/charts/useChartContext';
-import { getNumericAggregation } from '../../domain/aggregation';
+import { getNumericAggregation, isTotalAggregation } from '../../domain/aggregation';
 import { listWeekdays } from '../../domain/periods';
 import { listWeekdayPoints } from '../../domain/periodStatistics';
 import { i18n } from '../../i18n';
@@ -55,8 +55,8 @@ function buildWeekdayPattern(
   const series = createSeries({ ...parameter, type }, shownAggregation, points, context.formatter);
   const xAxis = createWeekdayAxis(context);
   // Bars start at zero, which would hide the differences of a measurement such as weight.
-  const isMeasurement = type === 'number' && aggregation !== 'sum' && aggregation !== 'count';
-  const spec: ChartSpec = { mark: isMeasurement ? 'line' : 'bar', xAxis, series: [series] };
+  const mark = type === 'number' && !isTotalAggregation(aggregation) ? 'line' : 'bar';
+  const spec: ChartSpec = { mark, xAxis, series: [series] };
 
   return {
     spec,

@@ -18,6 +18,7 @@ import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
 import { useShowToast } from '../../context/toast';
 import { getTargetKind } from '../../domain/goalTarget';
+import { hasSameValueType } from '../../domain/parameterTypes';
 import type { Parameter } from '../../types';
 import { useToggleArchived } from '../shared/useToggleArchived';
 import { createFormValues } from './formValues';
@@ -42,8 +43,7 @@ export function StoredParameterForm({ parameter, usage }: StoredParameterFormPro
     const tagIds = parameterTags.filter(link => link.parameterId === id).map(link => link.tagId);
     return createFormValues(parameter, formatter, tagIds);
   });
-  const isTypeChanged =
-    form.values.type !== parameter.type || form.values.duration !== parameter.duration;
+  const isTypeChanged = !hasSameValueType(form.values, parameter);
   const archiveKey = archived ? 'unarchive' : 'archive';
 
   function getGoalWarning(): string | null {

@@ -6,8 +6,8 @@ import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/icons/Icon';
 import type { IconName } from '../../components/icons/iconPaths';
 import { createThemedStyles } from '../../context/theme';
+import type { ValueType } from '../../domain/parameterTypes';
 import { RADIUS, SPACE } from '../../theme';
-import type { TypeSelection } from './formValues';
 
 const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
 const TYPE_ICONS = {
@@ -23,10 +23,9 @@ type TypeKey = keyof typeof TYPE_ICONS;
 const TYPE_KEYS = Object.keys(TYPE_ICONS) as TypeKey[];
 
 interface TypePickerProps {
-  selection: TypeSelection;
+  selection: ValueType;
   isLocked: boolean;
-  /** Replaces the description of the selected type. */
-  onChange(selection: TypeSelection): void;
+  onChange(selection: ValueType): void;
 }
 
 export function TypePicker({ selection, isLocked, onChange }: TypePickerProps) {

@@ -1,8 +1,8 @@
 import type { ParameterInput } from '../../actions/parameters';
 import type { NumberMarks } from '../../domain/numberInput';
 import { createParameterDraft, type ParameterDraft, parseBound } from '../../domain/parameterDraft';
+import type { ValueType } from '../../domain/parameterTypes';
 import type { Formatter } from '../../i18n/formatter';
-import type { Parameter } from '../../types';
 
 interface OptionValue {
   key: number;
@@ -23,8 +23,6 @@ export interface FormSectionProps {
   values: FormValues;
   onChange(changes: Partial<FormValues>): void;
 }
-
-export type TypeSelection = Pick<Parameter, 'type' | 'duration'>;
 
 const BLANK_OPTIONS = [0, 1].map(key => ({ key, storedName: null, name: '' }));
 
@@ -57,7 +55,7 @@ export function createFormValues(
 /** Resets the fields whose meaning depends on the type. */
 export function getTypeChanges(
   { name, color }: FormValues,
-  selection: TypeSelection,
+  selection: ValueType,
 ): Partial<FormValues> {
   const { aggregation, decimals } = createParameterDraft({ name, color, ...selection });
   return { ...selection, aggregation, decimals, min: '', max: '' };

@@ -6,8 +6,8 @@ import { createTimeAxis } from '../../components/charts/builders/timeAxis';
 import type { ChartSpec } from '../../components/charts/geometry/types';
 import type { DayNote } from '../../db/distributions';
 import { listEntryPoints } from '../../domain/chartBuckets';
+import { isQuantity } from '../../domain/parameterTypes';
 import { countDays } from '../../domain/periods';
-import { isQuantity } from '../../domain/periodStatistics';
 import { listTrendPoints, type SeriesPoint } from '../../domain/series';
 import type { ChartType, HourlyMetric } from '../../types';
 

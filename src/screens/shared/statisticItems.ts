@@ -1,8 +1,9 @@
 import type { Fraction } from 'fraction.js';
 import type { ExtendedStatistics, ParameterDetail } from '../../actions/parameterDetail';
 import { MAX_DECIMALS } from '../../domain/decimal';
+import { isQuantity } from '../../domain/parameterTypes';
 import { countDays } from '../../domain/periods';
-import { getDailyMean, isQuantity } from '../../domain/periodStatistics';
+import { getDailyMean } from '../../domain/periodStatistics';
 import { i18n } from '../../i18n';
 import type { Formatter } from '../../i18n/formatter';
 import { EMPTY_VALUE, type FormattedValue } from '../../i18n/valueFormat';

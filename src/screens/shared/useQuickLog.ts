@@ -7,8 +7,9 @@ import { useFormatter } from '../../context/formatter';
 import { useServices } from '../../context/services';
 import { useShowToast } from '../../context/toast';
 import { useRunAction } from '../../context/useRunAction';
+import { isSummedNumber } from '../../domain/aggregation';
 import { type EntryTime, getDefaultEntryTime, getEntryDay } from '../../domain/entryTime';
-import { isTotalParameter, type QuickValue } from '../../domain/quickValues';
+import type { QuickValue } from '../../domain/quickValues';
 import { joinCaption, joinValue } from '../../i18n/valueFormat';
 import type { DayNumber, EntryValue, Parameter } from '../../types';
 import { useTimeContext } from './useTimeContext';
@@ -41,7 +42,7 @@ export function useLogEntry() {
     async (context: ActionContext, parameter: Parameter, { time, ...input }: EntryInput) => {
       function formatConfirmation(entry: EntryValue): string {
         const value = joinValue(formatEntryValue(parameter, entry));
-        return isTotalParameter(parameter) && Number(entry.numValue) > 0
+        return isSummedNumber(parameter) && Number(entry.numValue) > 0
           ? t('entry.addedToast', { name: parameter.name, value })
           : t('entry.savedToast', { name: parameter.name, value });
       }
