@@ -1,6 +1,6 @@
 import { group } from 'd3-array';
 import type { Group, Parameter, ParameterTag } from '../types';
-import { getNameKey } from './text';
+import { matchesName } from './text';
 
 /** An empty list does not restrict. `null` in `groupIds` selects the ungrouped parameters. */
 export interface LogFilter {
@@ -22,7 +22,6 @@ export function filterParameters(
   { groupIds, tagIds }: LogFilter,
   searchText: string,
 ): Parameter[] {
-  const searchKey = getNameKey(searchText);
   const taggedIds = new Set(
     parameterTags.filter(link => tagIds.includes(link.tagId)).map(link => link.parameterId),
   );
@@ -30,7 +29,7 @@ export function filterParameters(
     ({ id, groupId, name }) =>
       (groupIds.length === 0 || groupIds.includes(groupId)) &&
       (tagIds.length === 0 || taggedIds.has(id)) &&
-      (searchKey === '' || getNameKey(name).includes(searchKey)),
+      (searchText === '' || matchesName(name, searchText)),
   );
 }
 

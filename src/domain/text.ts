@@ -22,5 +22,10 @@ export function truncateText(text: string, maxCodePoints: number): string {
 
 /** Names with equal keys are duplicates. SQLite's NOCASE folds ASCII only. */
 export function getNameKey(name: string): string {
-  return name.trim().toUpperCase().toLowerCase().normalize('NFC');
+  // toLowerCase gives the final sigma at the end of a partial word, which would then not match.
+  return name.trim().toUpperCase().toLowerCase().replace(/ς/g, 'σ').normalize('NFC');
+}
+
+export function matchesName(name: string, searchText: string): boolean {
+  return getNameKey(name).includes(getNameKey(searchText));
 }

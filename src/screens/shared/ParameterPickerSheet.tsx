@@ -8,7 +8,7 @@ import { ErrorText } from '../../components/ErrorText';
 import { OptionRow } from '../../components/sheets/OptionSheet';
 import { Sheet } from '../../components/sheets/Sheet';
 import { toggleItem } from '../../domain/lists';
-import { getNameKey } from '../../domain/text';
+import { matchesName } from '../../domain/text';
 import type { Parameter } from '../../types';
 
 const MIN_SEARCHABLE_COUNT = 13;
@@ -34,9 +34,7 @@ export function ParameterPickerSheet({
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [isRefused, setIsRefused] = useState(false);
-  const matches = parameters.filter(({ name }) =>
-    getNameKey(name).includes(getNameKey(searchText)),
-  );
+  const matches = parameters.filter(({ name }) => matchesName(name, searchText));
 
   function toggleParameter(parameterId: string): void {
     const newIds = toggleItem(selectedIds, parameterId);
