@@ -1,10 +1,10 @@
-import { dashboardCardTable, parameterTable } from '../db/tables';
+import { dashboardCardTable } from '../db/tables';
 import type { CardDraft } from '../domain/dashboardCards';
 import { getNextSortKey } from '../domain/ordering';
 import type { SqlExecutor } from '../services/sql';
-import type { DashboardCard } from '../types';
 import type { ActionContext, Undo } from './actionContext';
 import { createId } from './createId';
+import { deleteRecord } from './deleteRecord';
 import { requireRecord } from './requireRecord';
 import { saveOrder } from './saveOrder';
 
@@ -26,19 +26,8 @@ export function saveCard({ store, services }: ActionContext, draft: CardDraft): 
   return store.write(db => upsertCard(db, draft, services.clock.getNowMs()));
 }
 
-function restoreCard({ store }: ActionContext, card: DashboardCard): Promise<void> {
-  return store.write(async db => {
-    requireRecord(await parameterTable.find(db, card.parameterId));
-    await dashboardCardTable.upsert(db, card);
-  });
-}
-
 export function deleteCard(context: ActionContext, cardId: string): Promise<Undo> {
-  return context.store.write(async db => {
-    const card = requireRecord(await dashboardCardTable.find(db, cardId));
-    await dashboardCardTable.delete(db, cardId);
-    return () => restoreCard(context, card);
-  });
+  return deleteRecord(context, dashboardCardTable, cardId);
 }
 
 export function reorderCards(context: ActionContext, orderedIds: readonly string[]): Promise<void> {

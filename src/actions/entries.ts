@@ -1,11 +1,11 @@
 import { findEntry } from '../db/entries';
-import { deleteEntryRows, upsertEntries } from '../db/entryWrites';
+import { deleteEntryRows, restoreSequence, upsertEntries } from '../db/entryWrites';
 import { parameterTable } from '../db/tables';
 import { validateEntryValue, type ValueInput } from '../domain/entryValue';
 import { TEXT_LIMITS } from '../domain/text';
 import { createTimestamp } from '../domain/time';
 import { validateOptionalText, ValidationError } from '../domain/validation';
-import type { EntryRecord, Parameter, Timestamp } from '../types';
+import type { Entry, EntryRecord, Parameter, Timestamp } from '../types';
 import type { ActionContext, Undo } from './actionContext';
 import { createId } from './createId';
 import { assertTypeUnchanged, requireRecord } from './requireRecord';
@@ -64,12 +64,13 @@ export async function addEntries(
 
 function restoreEntry(
   { store, services }: ActionContext,
-  entry: EntryRecord,
+  entry: Entry,
   parameter: Parameter,
 ): Promise<void> {
   return store.write(async db => {
     await assertTypeUnchanged(db, parameter);
     await upsertEntries(db, [{ ...entry, updatedAt: services.clock.getNowMs() }]);
+    await restoreSequence(db, entry);
   });
 }
 

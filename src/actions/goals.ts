@@ -27,11 +27,11 @@ export function saveGoal(
   });
 }
 
-export function deleteGoal({ store, services }: ActionContext, goalId: string): Promise<Undo> {
+export function deleteGoal({ store }: ActionContext, goalId: string): Promise<Undo> {
   function restoreGoal(goal: Goal, parameter: Parameter): Promise<void> {
     return store.write(async db => {
       await assertTypeUnchanged(db, parameter);
-      await goalTable.upsert(db, { ...goal, updatedAt: services.clock.getNowMs() });
+      await goalTable.upsert(db, goal);
     });
   }
 

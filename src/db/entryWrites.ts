@@ -2,7 +2,7 @@ import { scaleValue } from '../domain/decimal';
 import { getEntryDay } from '../domain/entryTime';
 import { getMinuteOfDay } from '../domain/time';
 import type { SqlExecutor, SqlValue } from '../services/sql';
-import type { EntryRecord } from '../types';
+import type { Entry, EntryRecord } from '../types';
 import { getSettings } from './settings';
 
 const DATA_COLUMNS = [
@@ -129,4 +129,9 @@ export async function deleteEntryRows(db: SqlExecutor, entryIds: readonly string
   await db.execute('DELETE FROM entries WHERE id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(entryIds),
   ]);
+}
+
+/** Returns a reinserted entry to its order among equal instants, unless its `sequence` is in use. */
+export async function restoreSequence(db: SqlExecutor, { id, sequence }: Entry): Promise<void> {
+  await db.execute('UPDATE OR IGNORE entries SET sequence = ? WHERE id = ?', [sequence, id]);
 }

@@ -1,3 +1,4 @@
+import { ValidationError } from '../domain/validation';
 import type { SqlExecutor, SqlRow, SqlValue } from '../services/sql';
 
 /** How each field of an entity is stored. Column names equal field names. */
@@ -26,6 +27,7 @@ export function decodeRow<Entity>(row: SqlRow, encodings: ColumnEncodings<Entity
 export interface RecordTable<Entity> {
   list(db: SqlExecutor): Promise<Entity[]>;
   find(db: SqlExecutor, id: string): Promise<Entity | null>;
+  /** Rejects with `recordMissing` when `entity` references a deleted record. */
   upsert(db: SqlExecutor, entity: Entity): Promise<void>;
   delete(db: SqlExecutor, id: string): Promise<void>;
 }
@@ -56,10 +58,14 @@ export function defineRecordTable<Entity extends { id: string }>(
       return row ? decodeRow(row, encodings) : null;
     },
     async upsert(db, entity) {
-      await db.execute(
-        upsertSql,
-        columns.map(column => encodeField(entity[column])),
-      );
+      const values = columns.map(column => encodeField(entity[column]));
+      try {
+        await db.execute(upsertSql, values);
+      } catch (error) {
+        // The phone's SQLite driver reports errors as text without a code.
+        const isParentMissing = String(error).includes('FOREIGN KEY constraint failed');
+        throw isParentMissing ? new ValidationError({ code: 'recordMissing' }) : error;
+      }
     },
     async delete(db, id) {
       await db.execute(`DELETE FROM ${tableName} WHERE id = ?`, [id]);

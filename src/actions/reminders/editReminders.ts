@@ -1,9 +1,9 @@
-import { groupTable, parameterTable, reminderTable } from '../../db/tables';
+import { reminderTable } from '../../db/tables';
 import { ValidationError } from '../../domain/validation';
 import { type Reminder, WEEKDAYS } from '../../types';
 import type { ActionContext, Undo } from '../actionContext';
 import { createId } from '../createId';
-import { requireRecord } from '../requireRecord';
+import { deleteRecord } from '../deleteRecord';
 
 /** A draft without an `id` is a new reminder. */
 export type ReminderDraft = Omit<Reminder, 'id' | 'notificationIds' | 'updatedAt'> & {
@@ -20,23 +20,13 @@ export async function saveReminder(
   }
   const updatedAt = services.clock.getNowMs();
   const id = draft.id ?? createId(updatedAt);
-  await store.write(async db => {
-    if (draft.parameterId) {
-      requireRecord(await parameterTable.find(db, draft.parameterId));
-    }
-    if (draft.groupId) {
-      requireRecord(await groupTable.find(db, draft.groupId));
-    }
-    await reminderTable.upsert(db, { ...draft, id, weekdays, notificationIds: [], updatedAt });
-  });
+  await store.write(db =>
+    reminderTable.upsert(db, { ...draft, id, weekdays, notificationIds: [], updatedAt }),
+  );
 }
 
 export function deleteReminder(context: ActionContext, reminderId: string): Promise<Undo> {
-  return context.store.write(async db => {
-    const reminder = requireRecord(await reminderTable.find(db, reminderId));
-    await reminderTable.delete(db, reminderId);
-    return () => saveReminder(context, reminder);
-  });
+  return deleteRecord(context, reminderTable, reminderId);
 }
 
 /** Shows the system's prompt unless it was answered before. The new revision applies the answer. */
