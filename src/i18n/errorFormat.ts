@@ -31,7 +31,7 @@ export function createErrorFormatter(numbers: NumberFormatter, t: TFunction) {
     return t(`backup.recordFaults.${fault}`, { record, field });
   }
 
-  /** The message for anything that an action throws. */
+  /** The message for anything that an action throws. Logs an `error` whose message names no cause. */
   function formatError(error: unknown): string {
     if (error instanceof ValidationError) {
       return formatViolation(error.violation);
@@ -39,9 +39,11 @@ export function createErrorFormatter(numbers: NumberFormatter, t: TFunction) {
     if (error instanceof FileError) {
       return t('backup.problemMessage', { cause: formatFileProblem(error.problem) });
     }
-    return t(
-      STORAGE_FULL_MESSAGE.test(String(error)) ? 'common.storageFull' : 'common.writeFailed',
-    );
+    if (STORAGE_FULL_MESSAGE.test(String(error))) {
+      return t('common.storageFull');
+    }
+    console.warn('An action failed', error);
+    return t('common.writeFailed');
   }
 
   return { formatError };
