@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { memoize } from '../domain/memoize';
 import { formatIsoDate, getMinuteOfDay, MS_PER_DAY, MS_PER_MINUTE } from '../domain/time';
 import type { DeviceLocale } from '../services/device';
 import type { CalendarPeriod, DayNumber, DayRange, EntryRecord, Weekday } from '../types';
@@ -9,7 +10,6 @@ const DATE_STYLES = {
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   longDay: { weekday: 'long', day: 'numeric', month: 'long' },
-  longDayYear: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   shortMonth: { month: 'short' },
   shortMonthYear: { month: 'short', year: 'numeric' },
   month: { month: 'long' },
@@ -33,22 +33,18 @@ export function createDateFormatter({ languageTag, uses24HourClock }: DeviceLoca
   // Hermes on iOS applies a calendar only when the language tag names it.
   const locale = `${languageTag.split('-u-')[0]}-u-ca-gregory`;
   // Constructing an Intl.DateTimeFormat is slow on Hermes.
-  const formatCache = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
+  const getFormat = memoize(
+    (options: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }),
+  );
   const timeOptions: Intl.DateTimeFormatOptions = uses24HourClock
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 
-  function formatWallClock(wallClockMs: number, options: Intl.DateTimeFormatOptions): string {
-    const format =
-      formatCache.get(options) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
-    formatCache.set(options, format);
-    return format.format(wallClockMs);
-  }
-
   const formatDay = (day: DayNumber, style: DateStyle) =>
-    formatWallClock(day * MS_PER_DAY, DATE_STYLES[style]);
+    getFormat(DATE_STYLES[style]).format(day * MS_PER_DAY);
   const formatTime = (minuteOfDay: number) =>
-    formatWallClock(minuteOfDay * MS_PER_MINUTE, timeOptions);
+    getFormat(timeOptions).format(minuteOfDay * MS_PER_MINUTE);
 
   /** "19 Jan", with the year unless it is the year of `today`. */
   function formatShortDay(day: DayNumber, today: DayNumber): string {

@@ -19,7 +19,6 @@ export const ICON_PATHS = {
   chevronDown: 'M6 9.5l6 6 6-6',
   chevronLeft: 'M14.5 6l-6 6 6 6',
   chevronRight: 'M9.5 6l6 6-6 6',
-  chevronUp: 'M6 14.5l6-6 6 6',
   clock: `${RING}M12 7.5V12l3 2`,
   close: 'M6.5 6.5l11 11M17.5 6.5l-11 11',
   dashboard: 'M4 4h6.5v8.5H4zM14 4h6v4.5h-6zM14 12h6v8h-6zM4 16h6.5v4H4z',
