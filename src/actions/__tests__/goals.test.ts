@@ -36,18 +36,27 @@ test('a free user cannot save a goal', async () => {
   });
 });
 
-test('at most 0 stays met through export, Delete all and import, until a 1 is logged', async () => {
-  const context = await createTestContext({ parameters, isPro: true });
-  const readGoals = () =>
-    context.store.read(async db =>
-      loadRunningGoals(db, await loadCatalog(db, context.services.clock)),
-    );
-  await saveGoal(context, { ...DRAFT, comparison: 'atMost', target: 0 });
-  await addEntries(context, [{ parameterId: 'steps', value: 0 }]);
-  const backupText = await exportBackupText(context);
-  await deleteAllData(context);
-  await importBackupText(context, backupText);
-  expect(await readGoals()).toMatchObject([{ progress: { outcome: 'met', ratio: 1 } }]);
-  await addEntries(context, [{ parameterId: 'steps', value: 1 }]);
-  expect(await readGoals()).toMatchObject([{ progress: { outcome: 'missed', ratio: 1 } }]);
+describe('a goal of at most 0', () => {
+  async function createContextWithValue(value) {
+    const context = await createTestContext({ parameters, isPro: true });
+    await saveGoal(context, { ...DRAFT, comparison: 'atMost', target: 0 });
+    await addEntries(context, [{ parameterId: 'steps', value }]);
+    return context;
+  }
+
+  const readGoals = ({ store, services }) =>
+    store.read(async db => loadRunningGoals(db, await loadCatalog(db, services.clock)));
+
+  test('stays met through export, Delete all and import', async () => {
+    const context = await createContextWithValue(0);
+    const backupText = await exportBackupText(context);
+    await deleteAllData(context);
+    await importBackupText(context, backupText);
+    expect(await readGoals(context)).toMatchObject([{ progress: { outcome: 'met', ratio: 1 } }]);
+  });
+
+  test('is missed by a 1', async () => {
+    const context = await createContextWithValue(1);
+    expect(await readGoals(context)).toMatchObject([{ progress: { outcome: 'missed', ratio: 1 } }]);
+  });
 });

@@ -1,5 +1,11 @@
 import { listEntries } from '../../db/entries';
-import { dashboardCardTable, goalTable, reminderTable, tagTable, widgetConfigTable } from '../../db/tables';
+import {
+  dashboardCardTable,
+  goalTable,
+  reminderTable,
+  tagTable,
+  widgetConfigTable,
+} from '../../db/tables';
 import { createTestContext } from '../../test-utils/testContext';
 import { deleteTag } from '../categories';
 import { deleteCard, saveCard } from '../dashboardCards';
@@ -19,7 +25,13 @@ const WATER = {
     ['2027-01-20T08:00', 500],
   ],
 };
-const REMINDER = { parameterId: 'water', groupId: null, time: '20:00', weekdays: [1], enabled: true };
+const REMINDER = {
+  parameterId: 'water',
+  groupId: null,
+  time: '20:00',
+  weekdays: [1],
+  enabled: true,
+};
 
 async function createWaterContext() {
   const context = await createTestContext({ parameters: [WATER] });
