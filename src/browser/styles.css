@@ -16,9 +16,10 @@
 
 :root {
   --focus-ring: 2px solid #4f9a57;
+  --page: light-dark(#f4f6f3, #151718);
   caret-color: #4f9a57;
   color-scheme: light dark;
-  background: light-dark(#f4f6f3, #151718);
+  background: var(--page);
   scrollbar-color: #88888866 transparent;
   -webkit-font-smoothing: antialiased;
 }
@@ -44,6 +45,11 @@ body,
   outline-offset: -2px;
 }
 
+/* Separates the ring from a control that is filled with the action colour. */
+:is(button, [role='radio']):focus-visible {
+  box-shadow: inset 0 0 0 4px var(--page);
+}
+
 /* A keypad field shows its focus with its caret and its enclosing box. */
 input[inputmode='none']:focus-visible,
 [role='dialog']:focus-visible {
@@ -56,7 +62,7 @@ input[inputmode='none']:focus-visible,
   border-radius: 22px;
 }
 
-.picker:has(:focus-visible) {
+.picker:focus-within {
   outline: var(--focus-ring);
 }
 

@@ -12,7 +12,9 @@ interface ListRowProps {
   title: string;
   subtitle?: string | null;
   leading?: ReactNode;
-  /** Must not be interactive when `onPress` is set. A pressable row defaults to a chevron. */
+  /** Stands beside the text, or below it when the two do not fit on one line. */
+  value?: ReactNode;
+  /** Must not be interactive when `onPress` is set. A pressable row without `value` gets a chevron. */
   trailing?: ReactNode;
   /** Defaults to the row's text. */
   accessibilityLabel?: string;
@@ -26,6 +28,7 @@ export function ListRow({
   title,
   subtitle,
   leading,
+  value,
   trailing,
   accessibilityLabel,
   isDestructive,
@@ -37,16 +40,19 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <AppText tone={isDestructive ? 'danger' : 'strong'}>{title}</AppText>
-        {subtitle ? (
-          <AppText variant="caption" tone="quiet">
-            {subtitle}
-          </AppText>
-        ) : null}
+      <View style={styles.body}>
+        <View style={[styles.text, Boolean(subtitle) && styles.textWithSubtitle]}>
+          <AppText tone={isDestructive ? 'danger' : 'strong'}>{title}</AppText>
+          {subtitle ? (
+            <AppText variant="caption" tone="quiet">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? <View style={styles.value}>{value}</View> : null}
       </View>
       {isLocked && <Icon name="lock" size={16} tone="gold" />}
-      {trailing ?? (onPress && <Icon name="chevronRight" size={16} tone="quiet" />)}
+      {trailing ?? (onPress && !value && <Icon name="chevronRight" size={16} tone="quiet" />)}
     </>
   );
   if (!onPress) {
@@ -122,6 +128,16 @@ const useStyles = createThemedStyles(palette => ({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
   },
-  text: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.md,
+  },
+  text: { flexGrow: 1, maxWidth: '100%' },
+  // A long subtitle wraps beside a short value instead of displacing it.
+  textWithSubtitle: { flexBasis: '55%' },
+  value: { maxWidth: '100%' },
   divider: { height: 1, marginHorizontal: SPACE.lg, backgroundColor: palette.hairline },
 }));

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, usePalette } from '../context/theme';
 import { useGoBack } from '../context/useGoBack';
-import { MIN_TOUCH_SIZE, SPACE } from '../theme';
+import { MAX_HEADER_FONT_SCALE, MIN_TOUCH_SIZE, SPACE } from '../theme';
 import { AppText } from './AppText';
 import { BodyScrollView } from './BodyScrollView';
 import { ColorDot } from './ColorDot';
@@ -86,12 +86,12 @@ export function TabScreen({
   const styles = useStyles();
   const titles = (
     <>
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {title}
       </AppText>
       <View style={styles.subtitleRow}>
         {subtitle ? (
-          <AppText tone="quiet" style={styles.shrink}>
+          <AppText tone="quiet" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} style={styles.shrink}>
             {subtitle}
           </AppText>
         ) : null}
@@ -133,7 +133,8 @@ export function StackScreen({
           role="heading"
           variant="subheading"
           isCentered
-          numberOfLines={2}
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.shrink}
         >
           {title}

@@ -54,7 +54,7 @@ export function ToastHost() {
       {toast && (
         <View style={styles.toast}>
           {toast.isError && <Icon name="alert" tone="danger" />}
-          <AppText style={styles.message} numberOfLines={toast.isError ? undefined : 2}>
+          <AppText style={styles.message} numberOfLines={toast.isError ? undefined : 3}>
             {toast.message}
           </AppText>
           {toast.undo && <Button label={t('common.undo')} variant="text" onPress={runUndo} />}
@@ -86,5 +86,5 @@ const useStyles = createThemedStyles(palette => ({
     backgroundColor: palette.control,
     boxShadow: `0 4px 16px ${palette.shadow}`,
   },
-  message: { flex: 1, paddingVertical: SPACE.md },
+  message: { flex: 1, marginVertical: SPACE.md },
 }));

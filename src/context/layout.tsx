@@ -1,7 +1,8 @@
 import { createContext, type ReactNode, useContext, useState } from 'react';
-import { Dimensions, StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 const MIN_WIDE_WIDTH = 720;
+const MIN_TWO_COLUMN_TEXT_WIDTH = 280;
 
 const WidthContext = createContext(0);
 
@@ -19,6 +20,11 @@ export function LayoutProvider({ children }: { children: ReactNode }) {
 export function useLayout(): { width: number; isWide: boolean } {
   const width = useContext(WidthContext);
   return { width, isWide: width >= MIN_WIDE_WIDTH };
+}
+
+/** True when the text is too large for two columns of it to share the screen's width. */
+export function useHasLargeText(): boolean {
+  return useContext(WidthContext) / useWindowDimensions().fontScale < MIN_TWO_COLUMN_TEXT_WIDTH;
 }
 
 const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } });

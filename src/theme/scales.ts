@@ -3,6 +3,8 @@ import { Platform, type TextStyle } from 'react-native';
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { control: 12, card: 16, sheet: 22, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
+/** Limits text in headers, which do not scroll and would otherwise crowd out the content. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
 export const MOTION_DURATION_MS = 200;
 
 /** SVG text does not inherit the system font in a browser. */

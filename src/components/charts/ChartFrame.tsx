@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../context/layout';
 import { SPACE } from '../../theme';
 import type { LegendPosition } from '../../types';
 import { AppText } from '../AppText';
@@ -8,6 +9,8 @@ import { IconBadge } from '../icons/IconBadge';
 import type { IconName } from '../icons/iconPaths';
 import type { LegendItem } from './builders/descriptions';
 import { ChartLegend } from './ChartLegend';
+
+const SIDE_POSITIONS: LegendPosition[] = ['left', 'right'];
 
 interface ChartFrameProps {
   legendItems: readonly LegendItem[];
@@ -28,9 +31,11 @@ export function ChartFrame({
   children,
 }: ChartFrameProps) {
   const { t } = useTranslation();
-  const isSideLegend = legendPosition === 'left' || legendPosition === 'right';
+  const position =
+    useHasLargeText() && SIDE_POSITIONS.includes(legendPosition) ? 'bottom' : legendPosition;
+  const isSideLegend = SIDE_POSITIONS.includes(position);
   return (
-    <View style={[styles.frame, styles[legendPosition]]}>
+    <View style={[styles.frame, styles[position]]}>
       <View style={isSideLegend && styles.fill}>
         {emptyState ? (
           <View key="empty" style={[styles.empty, { minHeight: emptyState.minHeight }]}>
@@ -43,7 +48,7 @@ export function ChartFrame({
           children
         )}
       </View>
-      {legendPosition !== 'hidden' && legendItems.length > 0 && (
+      {position !== 'hidden' && legendItems.length > 0 && (
         <View style={isSideLegend && [styles.sideLegend, { width: sideLegendWidth }]}>
           <ChartLegend items={legendItems} isVertical={isSideLegend} />
         </View>
@@ -60,6 +65,6 @@ const styles = StyleSheet.create({
   left: { flexDirection: 'row-reverse', alignItems: 'center' },
   right: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  sideLegend: { maxWidth: 240 },
+  sideLegend: { minWidth: 88, maxWidth: 240 },
   empty: { alignItems: 'center', justifyContent: 'center', gap: SPACE.md },
 });

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import tinycolor from 'tinycolor2';
-import { useLayout } from '../../context/layout';
 import { usePalette } from '../../context/theme';
 import { PRESET_COLORS } from '../../domain/colors';
 import { getReadableColor, MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme';
@@ -23,7 +22,6 @@ interface ColorPickerProps {
 export function ColorPicker({ label, color, onChange }: ColorPickerProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { isWide } = useLayout();
   const [hexText, setHexText] = useState<string | null>(null);
   const presetNames = t('common.color.presetNames', { returnObjects: true });
   const isCustom = !PRESET_COLORS.some(preset => tinycolor.equals(preset, color));
@@ -53,7 +51,7 @@ export function ColorPicker({ label, color, onChange }: ColorPickerProps) {
               label={presetNames[index] ?? preset}
               aria-checked={isSelected}
               onPress={() => selectPreset(preset)}
-              style={[styles.touchArea, !isWide && styles.gridCell]}
+              style={styles.touchArea}
             >
               <View style={[styles.swatch, { backgroundColor: getReadableColor(preset, palette) }]}>
                 {isSelected && <Icon name="check" size={18} tone="onAction" />}
@@ -88,16 +86,15 @@ export function ColorPicker({ label, color, onChange }: ColorPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Eight touch areas do not fit in a phone's row, so they form a grid of five columns.
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: 360, marginHorizontal: -SPACE.sm },
   touchArea: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: MIN_TOUCH_SIZE,
+    width: '20%',
     height: MIN_TOUCH_SIZE,
     borderRadius: RADIUS.pill,
   },
-  // Eight touch areas do not fit in a phone's row, so they form a grid of five columns.
-  gridCell: { width: '20%' },
   custom: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginLeft: SPACE.md },
   swatch: {
     alignItems: 'center',

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../icons/Icon';
 import { ListRow } from '../ListRow';
@@ -28,20 +26,17 @@ export function SelectRow<Value extends string | number>({
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const valueLabel = options.find(option => option.value === value)?.label ?? t('common.choose');
-  const trailing = (
-    <View style={styles.trailing}>
-      <AppText variant="bodyBold" tone="action" style={styles.value}>
-        {valueLabel}
-      </AppText>
-      <Icon name="chevronDown" size={16} tone="quiet" />
-    </View>
-  );
   return (
     <>
       <ListRow
         title={label}
         accessibilityLabel={t('common.labelledValue', { label, value: valueLabel })}
-        trailing={trailing}
+        value={
+          <AppText variant="bodyBold" tone="action">
+            {valueLabel}
+          </AppText>
+        }
+        trailing={<Icon name="chevronDown" size={16} tone="quiet" />}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -59,8 +54,3 @@ export function SelectRow<Value extends string | number>({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '60%' },
-  value: { flexShrink: 1, textAlign: 'right' },
-});

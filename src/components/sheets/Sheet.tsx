@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../context/layout';
 import { useMotion } from '../../context/motion';
 import { createThemedStyles } from '../../context/theme';
-import { RADIUS, SPACE } from '../../theme';
+import { MAX_HEADER_FONT_SCALE, RADIUS, SPACE } from '../../theme';
 import { AppText } from '../AppText';
 import { ColorDot } from '../ColorDot';
 import { IconButton } from '../controls/Button';
@@ -115,14 +115,19 @@ export function Sheet({
                       role="heading"
                       variant="heading"
                       numberOfLines={3}
-                      maxFontSizeMultiplier={1.4}
+                      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
                       style={styles.title}
                     >
                       {title}
                     </AppText>
                   </View>
                   {subtitle ? (
-                    <AppText variant="caption" tone="quiet" numberOfLines={2}>
+                    <AppText
+                      variant="caption"
+                      tone="quiet"
+                      numberOfLines={2}
+                      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                    >
                       {subtitle}
                     </AppText>
                   ) : null}

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Field } from '../../components/controls/Field';
 import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/icons/Icon';
 import type { IconName } from '../../components/icons/iconPaths';
+import { useHasLargeText } from '../../context/layout';
 import { createThemedStyles } from '../../context/theme';
 import type { ValueType } from '../../domain/parameterTypes';
 import { RADIUS, SPACE } from '../../theme';
 
-const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
 const TYPE_ICONS = {
   number: 'hash',
   duration: 'clock',
@@ -31,7 +31,7 @@ interface TypePickerProps {
 export function TypePicker({ selection, isLocked, onChange }: TypePickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const selectedKey = selection.duration ? 'duration' : selection.type;
 
   function selectType(key: TypeKey): void {
@@ -70,7 +70,7 @@ export function TypePicker({ selection, isLocked, onChange }: TypePickerProps) {
               onPress={() => selectType(key)}
               style={[
                 styles.tile,
-                fontScale > MAX_THREE_COLUMN_FONT_SCALE && styles.halfTile,
+                hasLargeText && styles.halfTile,
                 isSelected && styles.selectedTile,
               ]}
             >

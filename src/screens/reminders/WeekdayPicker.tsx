@@ -62,7 +62,7 @@ const useStyles = createThemedStyles(palette => ({
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: '76%',
+    width: '70%',
     aspectRatio: 1,
     borderRadius: RADIUS.pill,
     backgroundColor: palette.control,

@@ -84,7 +84,7 @@ export function BucketValue({ parameter, bucket, color }: BucketValueProps) {
       value && fullText.length > MAX_TEXT_LENGTH
         ? formatShortened(value.valueOf(), parameter.duration && aggregation !== 'count')
         : fullText;
-    return isCountAggregation(parameter, aggregation)
+    return bucket.summary && isCountAggregation(parameter, aggregation)
       ? t('calendar.times', { countText: text })
       : text;
   }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { ColorDot } from '../../components/ColorDot';
 import { ListRow } from '../../components/ListRow';
 import { ValueText } from '../../components/ValueText';
@@ -26,11 +25,7 @@ export function EntryRow({ entry, parameter, labelledBy }: EntryRowProps) {
   const dateTimeTitle = (labelledBy === 'time' && timeText) || dayText;
   // Free text is too long for the value column, so it goes below the title.
   const isFreeText = parameter.type === 'text';
-  const valueColumn = (
-    <View style={styles.value}>
-      <ValueText value={formatter.formatEntryValue(parameter, entry)} variant="bodyBold" />
-    </View>
-  );
+  const value = formatter.formatEntryValue(parameter, entry);
   return (
     <ListRow
       title={hasParameterTitle ? parameter.name : dateTimeTitle}
@@ -41,10 +36,8 @@ export function EntryRow({ entry, parameter, labelledBy }: EntryRowProps) {
         entry.note,
       )}
       leading={hasParameterTitle && <ColorDot color={parameter.color} />}
-      trailing={isFreeText ? undefined : valueColumn}
+      value={!isFreeText && <ValueText value={value} variant="bodyBold" />}
       onPress={() => navigation.navigate('Entry', { parameterId: parameter.id, entryId: entry.id })}
     />
   );
 }
-
-const styles = StyleSheet.create({ value: { maxWidth: '50%' } });

@@ -24,7 +24,7 @@ export function listMainStatistics(
 ): StatisticItem[] {
   const { t } = i18n;
   function createItem(aggregation: Aggregation): StatisticItem {
-    const { text } = formatter.formatSummary(parameter, summary, aggregation);
+    const { text } = formatter.formatExactSummary(parameter, summary, aggregation);
     const countsYes =
       summary && parameter.type === 'boolean' && ['sum', 'avg'].includes(aggregation);
     return {

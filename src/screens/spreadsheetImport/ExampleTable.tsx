@@ -35,7 +35,7 @@ export function ExampleTable() {
         {HEADERS.map((header, index) => (
           <View key={header} style={[styles.cell, index === 0 && styles.dateCell]}>
             {index > 0 && <ColorDot color={getPresetColor(index - 1)} />}
-            <AppText variant="overline" tone="quiet" numberOfLines={1}>
+            <AppText allowFontScaling={false} variant="overline" tone="quiet" numberOfLines={1}>
               {t(`spreadsheet.start.exampleHeaders.${header}`)}
             </AppText>
           </View>
@@ -44,15 +44,17 @@ export function ExampleTable() {
       {EXAMPLE_ROWS.map(({ daysAgo, weight, sleepHours }) => (
         <View key={daysAgo} style={[styles.row, styles.bodyRow]}>
           <View style={[styles.cell, styles.dateCell]}>
-            <AppText tone="normal" numberOfLines={1}>
+            <AppText allowFontScaling={false} tone="normal" numberOfLines={1}>
               {formatDay(today - daysAgo, 'dayMonthYear')}
             </AppText>
           </View>
           <View style={styles.cell}>
-            <AppText variant="bodyBold">{formatNumber(weight)}</AppText>
+            <AppText allowFontScaling={false} variant="bodyBold">
+              {formatNumber(weight)}
+            </AppText>
           </View>
           <View style={styles.cell}>
-            <AppText variant="bodyBold">
+            <AppText allowFontScaling={false} variant="bodyBold">
               {formatQuantity(sleepHours * SECONDS_PER_HOUR, true)}
             </AppText>
           </View>

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { SelectRow } from '../../components/controls/SelectRow';
 import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/icons/Icon';
+import { useHasLargeText } from '../../context/layout';
 import { createThemedStyles } from '../../context/theme';
 import type { Answer, Question } from '../../domain/spreadsheet/questions';
 import { RADIUS, SPACE } from '../../theme';
@@ -17,6 +18,7 @@ interface QuestionProps {
 /** A question that the file cannot settle, with each reading as a tile. */
 export function QuestionCard({ question, onAnswer }: QuestionProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { prompt, options } = useQuestionText(question);
   return (
     <Card style={[styles.card, question.answer === null && styles.openCard]}>
@@ -32,7 +34,11 @@ export function QuestionCard({ question, onAnswer }: QuestionProps) {
               label={null}
               aria-checked={isSelected}
               onPress={() => onAnswer(question, value)}
-              style={[styles.option, isSelected && styles.selectedOption]}
+              style={[
+                styles.option,
+                hasLargeText && styles.fullOption,
+                isSelected && styles.selectedOption,
+              ]}
             >
               <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
                 {isSelected && <Icon name="check" size={13} tone="onAction" />}
@@ -88,6 +94,7 @@ const useStyles = createThemedStyles(palette => ({
     borderColor: palette.hairline,
     backgroundColor: palette.control,
   },
+  fullOption: { flexBasis: '100%' },
   selectedOption: { borderColor: palette.action, backgroundColor: palette.actionWash },
   optionText: { flex: 1 },
   indicator: {

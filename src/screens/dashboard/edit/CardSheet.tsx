@@ -10,6 +10,7 @@ import { RowCard } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { EditorSheet } from '../../../components/sheets/EditorSheet';
 import { useCatalog } from '../../../context/catalog';
+import { useHasLargeText } from '../../../context/layout';
 import { createThemedStyles } from '../../../context/theme';
 import { useShowToast } from '../../../context/toast';
 import { useLiveQuery } from '../../../context/useLiveQuery';
@@ -33,6 +34,7 @@ interface CardSheetProps {
 export function CardSheet({ card, onClose }: CardSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const catalog = useCatalog();
   const showToast = useShowToast();
   const { submit, getError } = useSubmission();
@@ -70,7 +72,7 @@ export function CardSheet({ card, onClose }: CardSheetProps) {
       onClose={onClose}
     >
       <View role="group" aria-label={t('dashboard.edit.preview')} style={styles.previewArea}>
-        <View style={styles.previewColumn}>
+        <View style={[styles.previewColumn, !hasLargeText && styles.cardWidth]}>
           <QueryView query={preview}>
             {content => (
               <Card glowColor={content.parameter.color} style={styles.previewCard}>
@@ -118,6 +120,7 @@ const useStyles = createThemedStyles(palette => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.page,
   },
-  previewColumn: { width: '100%', maxWidth: 220 },
+  previewColumn: { width: '100%' },
+  cardWidth: { maxWidth: 220 },
   previewCard: { padding: SPACE.md },
 }));
