@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { useServices } from '../../context/services';
+import { useBackButton } from '../useBackButton';
 
 /** Connects Android's back button and the browser's Escape key and focus trap to a sheet. */
 export function useDismissKeys(viewId: string, isActive: boolean, onClose: () => void): void {
@@ -12,14 +12,5 @@ export function useDismissKeys(viewId: string, isActive: boolean, onClose: () =>
     [dialogFocus, isActive, viewId],
   );
 
-  useEffect(() => {
-    if (!isActive || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isActive]);
+  useBackButton(isActive, onClose);
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Comparison } from '../../actions/comparison';
 import { Card } from '../../components/Card';
 import { Touchable } from '../../components/controls/Touchable';
@@ -17,35 +17,39 @@ export function RangeSummaries({ comparison: { datasets, range } }: { comparison
   const { formatAggregationName, formatSummary } = useFormatter();
   return (
     <Card style={styles.card}>
-      {datasets.map(({ parameter, days }) => {
-        const aggregation = getNumericAggregation(parameter);
-        return (
-          <Touchable
-            key={parameter.id}
-            label={null}
-            style={styles.summary}
-            onPress={() =>
-              navigation.navigate('ParameterDetail', {
-                parameterId: parameter.id,
-                ...createCustomRangeParams(range),
-              })
-            }
-          >
-            <DotLabel color={parameter.color} variant="caption">
-              {joinCaption(parameter.name, formatAggregationName(parameter, aggregation))}
-            </DotLabel>
-            <ValueText
-              value={formatSummary(parameter, mergeSummaries(days), aggregation)}
-              variant="heading"
-            />
-          </Touchable>
-        );
-      })}
+      <View style={styles.grid}>
+        {datasets.map(({ parameter, days }) => {
+          const aggregation = getNumericAggregation(parameter);
+          return (
+            <Touchable
+              key={parameter.id}
+              label={null}
+              style={styles.summary}
+              onPress={() =>
+                navigation.navigate('ParameterDetail', {
+                  parameterId: parameter.id,
+                  ...createCustomRangeParams(range),
+                })
+              }
+            >
+              <DotLabel color={parameter.color} variant="caption">
+                {joinCaption(parameter.name, formatAggregationName(parameter, aggregation))}
+              </DotLabel>
+              <ValueText
+                value={formatSummary(parameter, mergeSummaries(days), aggregation)}
+                variant="heading"
+              />
+            </Touchable>
+          );
+        })}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.sm },
+  card: { padding: SPACE.sm },
+  // It has no padding, which Yoga would count into the percentage of `minWidth`.
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
   summary: { minWidth: '50%', maxWidth: '100%', padding: SPACE.sm },
 });

@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components/controls/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { TabScreen } from '../../components/Screen';
+import { useBackButton } from '../../components/useBackButton';
 import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../theme';
@@ -35,6 +36,7 @@ export function DashboardTab() {
   const { formatDay } = useFormatter();
   const openNewParameter = useOpenNewParameter();
   const [isEditing, setIsEditing] = useState(false);
+  useBackButton(useIsFocused() && isEditing, () => setIsEditing(false));
   const todayTitles = { title: t('format.today'), subtitle: formatDay(today, 'longDay') };
 
   if (activeParameters.length === 0) {
