@@ -1,11 +1,10 @@
-import { DefaultTheme, NavigationContainer, type Route } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SheetHost } from '../components/sheets/SheetHost';
 import { ToastHost } from '../components/ToastHost';
 import { usePalette } from '../context/theme';
 import { joinCaption } from '../i18n/valueFormat';
-import type { RootRoutes } from '../screens/routes';
 import { AppStack } from './AppStack';
 import { BackgroundTasks } from './BackgroundTasks';
 import { LINKING } from './linking';
@@ -23,11 +22,8 @@ export const AppShell = memo(function Shell() {
   );
 
   // Browsers keep titles in their history, so a title never contains a parameter's name.
-  function formatDocumentTitle(_options: unknown, route: Route<string> | undefined): string {
-    return joinCaption(
-      route && t(`screens.${route.name as keyof RootRoutes}`),
-      t('common.appName'),
-    );
+  function formatDocumentTitle(options: { title?: string } | undefined): string {
+    return joinCaption(options?.title, t('common.appName'));
   }
 
   return (

@@ -2,8 +2,9 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { usePalette } from '../context/theme';
+import { useTranslation } from 'react-i18next';
 import { useLayout } from '../context/layout';
+import { usePalette } from '../context/theme';
 import { EntrySheet } from '../screens/entry/EntrySheet';
 import { GoalsPage } from '../screens/goals/GoalsPage';
 import { GroupEntrySheet } from '../screens/groupEntry/GroupEntrySheet';
@@ -39,6 +40,8 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
 };
 
 export function AppStack() {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
   const screenOptions: NativeStackNavigationOptions = {
     headerShown: false,
     // The StatusBar component calls an API that does nothing from iOS 27.
@@ -46,12 +49,11 @@ export function AppStack() {
     // From iOS 26 a swipe anywhere goes back by default, which would take over a drag on a chart.
     fullScreenGestureEnabled: false,
   };
-  const { isWide } = useLayout();
   return (
     <Stack.Navigator
       UNSTABLE_router={overrideStackRouter}
       screenLayout={renderRouteBoundary}
-      screenOptions={screenOptions}
+      screenOptions={({ route }) => ({ ...screenOptions, title: t(`screens.${route.name}`) })}
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
       {/* A slide would move the side rail, which is the same on both screens. */}

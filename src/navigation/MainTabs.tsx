@@ -1,4 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useLayout } from '../context/layout';
 import { CalendarTab } from '../screens/calendar/CalendarTab';
@@ -25,6 +26,7 @@ function renderNavigationBar({ state, navigation }: BottomTabBarProps) {
 }
 
 export function MainTabs() {
+  const { t } = useTranslation();
   const { isWide } = useLayout();
   return (
     <Tabs.Navigator
@@ -32,7 +34,11 @@ export function MainTabs() {
       backBehavior={BACK_BEHAVIOR}
       tabBar={renderNavigationBar}
       screenLayout={renderRouteBoundary}
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      screenOptions={({ route }) => ({
+        title: t(`screens.${route.name}`),
+        headerShown: false,
+        tabBarPosition: isWide ? 'left' : 'bottom',
+      })}
     >
       <Tabs.Screen name="Dashboard" component={DashboardTab} />
       <Tabs.Screen name="Log" component={LogTab} />

@@ -1,11 +1,13 @@
 import {
   getFocusedRouteNameFromRoute,
+  StackActions,
   useNavigation,
   useNavigationState,
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../context/layout';
+import type { TabRoutes } from '../screens/routes';
 import { MainNavigationBar } from './MainNavigationBar';
 import { renderRouteBoundary } from './RouteBoundary';
 
@@ -14,12 +16,14 @@ function PageRail() {
   const selectedTab = useNavigationState(
     ({ routes: [tabsRoute] }) => tabsRoute && getFocusedRouteNameFromRoute(tabsRoute),
   );
-  return (
-    <MainNavigationBar
-      selectedTab={selectedTab ?? 'Dashboard'}
-      onSelect={screen => navigation.navigate('Tabs', { screen }, { pop: true })}
-    />
-  );
+
+  // Two state changes, because a single one would replace the previous tab's browser history entry.
+  function openTab(screen: keyof TabRoutes): void {
+    navigation.dispatch(StackActions.popToTop());
+    requestAnimationFrame(() => navigation.navigate('Tabs', { screen }, { pop: true }));
+  }
+
+  return <MainNavigationBar selectedTab={selectedTab ?? 'Dashboard'} onSelect={openTab} />;
 }
 
 function PageLayout({ children }: { children: ReactNode }) {
