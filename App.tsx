@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { loadCatalog } from './src/actions/catalog';
 import { StartupView } from './src/components/StartupView';
-import { CatalogContext } from './src/context/catalog';
+import { CatalogContext, SettingsContext } from './src/context/catalog';
 import { FormatterProvider } from './src/context/formatter';
 import { LayoutProvider } from './src/context/layout';
 import { MotionProvider } from './src/context/motion';
@@ -14,6 +14,7 @@ import { PaletteProvider } from './src/context/theme';
 import { ToastProvider } from './src/context/toast';
 import { useLiveQuery } from './src/context/useLiveQuery';
 import { useStoreConnection } from './src/context/useStoreConnection';
+import { getSettings } from './src/db/settings';
 import { i18n } from './src/i18n';
 import { AppShell } from './src/navigation/AppShell';
 import type { Services } from './src/services';
@@ -21,23 +22,27 @@ import type { SqlExecutor } from './src/services/sql';
 
 function CatalogGate() {
   const { clock } = useServices();
-  const {
-    data: catalog,
-    hasFailed,
-    retry,
-  } = useLiveQuery(useCallback((db: SqlExecutor) => loadCatalog(db, clock), [clock]));
-  if (!catalog) {
+  const { data, hasFailed, retry } = useLiveQuery(
+    useCallback(
+      (db: SqlExecutor) => Promise.all([loadCatalog(db, clock), getSettings(db)]),
+      [clock],
+    ),
+  );
+  if (!data) {
     return <StartupView failure={hasFailed ? 'unknown' : null} onRetry={retry} />;
   }
+  const [catalog, settings] = data;
   return (
     <CatalogContext value={catalog}>
-      <PaletteProvider preference={catalog.settings.theme}>
-        <ToastProvider>
-          <ProGateProvider>
-            <AppShell />
-          </ProGateProvider>
-        </ToastProvider>
-      </PaletteProvider>
+      <SettingsContext value={settings}>
+        <PaletteProvider preference={settings.theme}>
+          <ToastProvider>
+            <ProGateProvider>
+              <AppShell />
+            </ProGateProvider>
+          </ToastProvider>
+        </PaletteProvider>
+      </SettingsContext>
     </CatalogContext>
   );
 }

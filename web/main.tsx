@@ -1,10 +1,9 @@
-import { App } from '../App';
-import { mountApp } from '../src/browser/mountApp';
-import { createBrowserScheduler } from '../src/browser/reminders/scheduler';
-import { createBrowserServices } from '../src/browser/services';
+import { createWorkerSqlDriver } from '../src/browser/sql/workerSqlDriver';
+import '../src/browser/styles.css';
 
-const services = createBrowserServices();
-mountApp(<App services={{ ...services, reminders: createBrowserScheduler(services.clock) }} />);
+// The worker starts SQLite while the page loads the app's code.
+const sql = createWorkerSqlDriver();
+import('./startApp').then(({ startApp }) => startApp(sql));
 
 // Without this grant the browser may evict the database when the device runs low on space.
 // The API is absent on insecure origins, where the app reports that it cannot store data.

@@ -1,5 +1,4 @@
 import { listDaySummaries } from '../db/daySummaries';
-import { dashboardCardTable } from '../db/tables';
 import { getNumericAggregation, groupIntoBuckets, summarizeRange } from '../domain/aggregation';
 import { type MiniChartPlan, planMiniChart, resolveCardKind } from '../domain/dashboardCards';
 import { getMaxLatestDay } from '../domain/entryTime';
@@ -97,15 +96,15 @@ function buildCardContent(
   };
 }
 
-/** The first `maxCardCount` cards of active parameters: six statements, and one for each card and goal. */
+/** The first `maxCardCount` cards of active parameters: five statements, and one for each card and goal. */
 export async function loadDashboard(
   db: SqlExecutor,
   catalog: Catalog,
   maxCardCount: number,
 ): Promise<DashboardContent> {
-  const { activeParameters } = catalog;
+  const { activeParameters, dashboardCards } = catalog;
   const parametersById = new Map(activeParameters.map(parameter => [parameter.id, parameter]));
-  const setups = (await dashboardCardTable.list(db)).flatMap(card => {
+  const setups = dashboardCards.flatMap(card => {
     const parameter = parametersById.get(card.parameterId);
     return parameter ? { ...card, parameter } : [];
   });

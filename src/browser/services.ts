@@ -1,15 +1,15 @@
 import type { Services } from '../services';
+import type { SqlDriver } from '../services/sql';
 import { browserClock, browserFlags, getBrowserLocale } from './device';
 import { browserDialogFocus } from './dialogFocus';
 import { applyDocumentTheme } from './documentTheme';
 import { browserFiles } from './files';
 import { browserPickers } from './pickers';
 import { printHtml } from './printHtml';
-import { createWorkerSqlDriver } from './sql/workerSqlDriver';
 
-export function createBrowserServices(): Services {
+export function createBrowserServices(sql: SqlDriver): Services {
   return {
-    sql: createWorkerSqlDriver(),
+    sql,
     clock: browserClock,
     getLocale: getBrowserLocale,
     flags: browserFlags,

@@ -1,12 +1,18 @@
 import { createContext } from 'react';
 import type { Catalog } from '../actions/catalog';
-import type { Parameter } from '../types';
+import type { Parameter, Settings } from '../types';
 import { useRequiredContext } from './useRequiredContext';
 
 export const CatalogContext = createContext<Catalog | null>(null);
+export const SettingsContext = createContext<Settings | null>(null);
 
 export function useCatalog(): Catalog {
   return useRequiredContext(CatalogContext);
+}
+
+/** With the purchase and backup state, whose frequent changes must not render every screen. */
+export function useAllSettings(): Settings {
+  return useRequiredContext(SettingsContext);
 }
 
 /** `undefined` for an unknown or deleted id. */

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { hasProEntitlement } from '../domain/entitlement';
 import { createTimestamp, getDay } from '../domain/time';
-import { useCatalog } from './catalog';
+import { useAllSettings, useCatalog } from './catalog';
 import { useActionContext } from './services';
 import { useOnForeground } from './useOnForeground';
 
@@ -11,7 +11,8 @@ const POLL_INTERVAL_MS = 1000;
 /** Reruns all queries when the day ends, when Pro expires and on return to the foreground. */
 export function useClockInvalidation(): void {
   const { store, services } = useActionContext();
-  const { settings, today, isPro } = useCatalog();
+  const { today, isPro } = useCatalog();
+  const settings = useAllSettings();
 
   useOnForeground(store.invalidate);
 

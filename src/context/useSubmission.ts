@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { ValidationError } from '../domain/validation';
 import { useFormatter } from './formatter';
 import { useActionContext } from './services';
@@ -48,6 +48,6 @@ export function useSubmission(): Submission {
     submit,
     isPending,
     getError: field => (failure && failure.field === (field ?? null) ? failure.message : null),
-    clearError: () => setFailure(null),
+    clearError: useCallback(() => setFailure(null), []),
   };
 }

@@ -1,5 +1,7 @@
+import { zip } from 'd3-array';
 import { ValidationError } from '../domain/validation';
 import type { SqlExecutor, SqlRow, SqlValue } from '../services/sql';
+import { selectTuples } from './selectTuples';
 
 /** How each field of an entity is stored. Column names equal field names. */
 export type ColumnEncodings<Entity> = Record<keyof Entity & string, 'plain' | 'boolean' | 'json'>;
@@ -50,8 +52,8 @@ export function defineRecordTable<Entity extends { id: string }>(
 
   return {
     async list(db) {
-      const rows = await db.execute(`${selectSql} ORDER BY ${orderBy}`);
-      return rows.map(row => decodeRow(row, encodings));
+      const tuples = await selectTuples(db, columns.join(), `${selectSql} ORDER BY ${orderBy}`, []);
+      return tuples.map(tuple => decodeRow(Object.fromEntries(zip(columns, tuple)), encodings));
     },
     async find(db, id) {
       const [row] = await db.execute(`${selectSql} WHERE id = ?`, [id]);

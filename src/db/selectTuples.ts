@@ -2,8 +2,8 @@ import type { SqlExecutor, SqlValue } from '../services/sql';
 
 /**
  * The `columns` of each row of `subquery`, in its order. All rows leave SQLite as one JSON value,
- * because the drivers are slow to return single values. JSON rounds a REAL to 15 digits, so select
- * integers and text only.
+ * because the drivers are slow to return single values. A REAL keeps at least 15 digits, and a
+ * stored value has at most 13.
  */
 export async function selectTuples<Tuple extends SqlValue[]>(
   db: SqlExecutor,

@@ -31,7 +31,7 @@ export const MiniChart = memo(function CardSizedChart({
 }: MiniChartProps) {
   const palette = usePalette();
   const color = useReadableColor(parameter.color);
-  const [width, updateWidth] = useMeasuredWidth();
+  const [width, measurementProps] = useMeasuredWidth();
 
   function listShapes() {
     const points = listBucketPoints(buckets, getNumericAggregation(parameter));
@@ -42,7 +42,7 @@ export const MiniChart = memo(function CardSizedChart({
   }
 
   return (
-    <View aria-hidden onLayout={updateWidth} style={{ height }}>
+    <View aria-hidden {...measurementProps} style={{ height }}>
       {width > 0 && <ShapeCanvas shapes={listShapes()} width={width} height={height} />}
     </View>
   );

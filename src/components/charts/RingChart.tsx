@@ -42,7 +42,7 @@ export function RingChart({
   const { t } = useTranslation();
   const palette = usePalette();
   const formatter = useFormatter();
-  const [width, updateWidth] = useMeasuredWidth();
+  const [width, measurementProps] = useMeasuredWidth();
   const slices = useMemo(
     () => listRingSlices(parameter, valueCounts, formatter),
     [parameter, valueCounts, formatter],
@@ -78,7 +78,7 @@ export function RingChart({
           : null
       }
     >
-      <View onLayout={updateWidth} style={styles.container}>
+      <View {...measurementProps} style={styles.container}>
         <View onPointerLeave={cursor.endHover}>
           <View
             accessible

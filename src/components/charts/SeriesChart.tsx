@@ -78,7 +78,7 @@ export function SeriesChart({
   onOpenInterval,
 }: SeriesChartProps) {
   const palette = usePalette();
-  const [width, updateWidth] = useMeasuredWidth();
+  const [width, measurementProps] = useMeasuredWidth();
   const fontSize =
     AXIS_FONT_SIZE * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
   const isEmpty = spec.series.every(({ points }) => points.length === 0);
@@ -99,7 +99,7 @@ export function SeriesChart({
       sideLegendWidth="28%"
       emptyState={isEmpty ? { icon: emptyIcon, minHeight: height, message: emptyMessage } : null}
     >
-      <View onLayout={updateWidth}>
+      <View {...measurementProps}>
         <View
           accessible
           role="img"

@@ -42,7 +42,7 @@ export function ReorderGrid<Item extends { id: string }>({
 }: ReorderGridProps<Item>) {
   const runAction = useRunAction();
   const { height: windowHeight, fontScale } = useWindowDimensions();
-  const [width, updateWidth] = useMeasuredWidth();
+  const [width, measurementProps] = useMeasuredWidth();
   const scrollView = useRef<ScrollView>(null);
   const viewport = useRef({ scrollY: 0, height: 0 });
   const [windowTop, setWindowTop] = useState(0);
@@ -113,7 +113,7 @@ export function ReorderGrid<Item extends { id: string }>({
       onLayout={event => (viewport.current.height = event.nativeEvent.layout.height)}
       onScroll={event => trackScroll(event.nativeEvent.contentOffset.y)}
     >
-      <View onLayout={updateWidth} style={{ height: getGridHeight(layout) }}>
+      <View {...measurementProps} style={{ height: getGridHeight(layout) }}>
         {width > 0 && items.map(renderCell)}
       </View>
       {footer}

@@ -22,7 +22,7 @@ const HOUR_INTERVALS = Array.from({ length: 24 }, (_, hour) => ({ start: hour, e
 export function PresetPreview({ comparison }: { comparison: Comparison }) {
   const palette = usePalette();
   const { today, settings } = useCatalog();
-  const [width, updateWidth] = useMeasuredWidth();
+  const [width, measurementProps] = useMeasuredWidth();
   const spec = useComparisonSpec(comparison);
   if (!spec) {
     return <RingList datasets={comparison.datasets} isPreview />;
@@ -43,7 +43,7 @@ export function PresetPreview({ comparison }: { comparison: Comparison }) {
   }
 
   return (
-    <View onLayout={updateWidth} style={styles.lanes}>
+    <View {...measurementProps} style={styles.lanes}>
       {spec.series.map(series => (
         <View key={series.id} style={{ height }}>
           {width > 0 && (

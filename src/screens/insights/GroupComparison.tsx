@@ -29,7 +29,7 @@ interface GroupComparisonProps {
 export function GroupComparison({ evidence, measure, texts, color }: GroupComparisonProps) {
   const palette = usePalette();
   const formatter = useFormatter();
-  const [width, updateWidth] = useMeasuredWidth();
+  const [width, measurementProps] = useMeasuredWidth();
   const colors = { withEvent: useReadableColor(color), withoutEvent: palette.textQuiet };
   const scale = createValueScale(measure, measure.aggregation, formatter);
   const layout =
@@ -41,7 +41,7 @@ export function GroupComparison({ evidence, measure, texts, color }: GroupCompar
   );
 
   return (
-    <View onLayout={updateWidth}>
+    <View {...measurementProps}>
       <View style={styles.groups}>
         {GROUP_KEYS.map(key => (
           <View key={key} style={styles.group}>

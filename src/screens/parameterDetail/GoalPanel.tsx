@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type GoalHistory, loadGoalHistories } from '../../actions/goalProgress';
@@ -128,9 +128,9 @@ function ParameterGoals({ parameter }: { parameter: Parameter }) {
 }
 
 /** The goals of a parameter, or a row that sets one. Empty where no goal is possible. */
-export function GoalPanel({ parameter }: { parameter: Parameter }) {
+export const GoalPanel = memo(function ParameterGoalPanel({ parameter }: { parameter: Parameter }) {
   return canHaveGoal(parameter) ? <ParameterGoals parameter={parameter} /> : null;
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },

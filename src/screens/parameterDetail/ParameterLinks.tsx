@@ -1,9 +1,14 @@
+import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '../../components/controls/Chip';
 import type { Parameter } from '../../types';
 
-export function ParameterLinks({ parameter }: { parameter: Parameter }) {
+export const ParameterLinks = memo(function ParameterLinkChips({
+  parameter,
+}: {
+  parameter: Parameter;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const params = { parameterId: parameter.id };
@@ -30,4 +35,4 @@ export function ParameterLinks({ parameter }: { parameter: Parameter }) {
       )}
     </ChipGroup>
   );
-}
+});

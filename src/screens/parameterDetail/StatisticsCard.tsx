@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { loadExtendedStatistics, type ParameterDetail } from '../../actions/parameterDetail';
@@ -38,7 +38,7 @@ interface StatisticGridProps {
 function StatisticGrid({ items, kind }: StatisticGridProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [width, updateWidth] = useMeasuredWidth();
+  const [width, measurementProps] = useMeasuredWidth();
   const { minCellWidth, labelVariant, valueVariant } = GRID_STYLES[kind];
   const valueWidths = items.map(({ value }) =>
     estimateTextWidth(value.text, TEXT_STYLES[valueVariant].fontSize),
@@ -47,7 +47,7 @@ function StatisticGrid({ items, kind }: StatisticGridProps) {
   const fittingCount = width === 0 ? MAX_COLUMN_COUNT : Math.floor(width / cellWidth);
   const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
   return (
-    <View onLayout={updateWidth} style={styles.grid}>
+    <View {...measurementProps} style={styles.grid}>
       {items.map(({ label, value }) => (
         <View
           key={label}
@@ -66,7 +66,11 @@ function StatisticGrid({ items, kind }: StatisticGridProps) {
   );
 }
 
-export function StatisticsCard({ detail }: { detail: ParameterDetail }) {
+export const StatisticsCard = memo(function PeriodStatistics({
+  detail,
+}: {
+  detail: ParameterDetail;
+}) {
   const { parameter, range } = detail;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -98,7 +102,7 @@ export function StatisticsCard({ detail }: { detail: ParameterDetail }) {
       )}
     </Card>
   );
-}
+});
 
 const useStyles = createThemedStyles(palette => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md },

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ParameterDetail } from '../../actions/parameterDetail';
@@ -68,7 +68,11 @@ function buildWeekdayPattern(
   };
 }
 
-export function WeekdayCard({ detail: { parameter, days } }: { detail: ParameterDetail }) {
+export const WeekdayCard = memo(function WeekdayPattern({
+  detail: { parameter, days },
+}: {
+  detail: ParameterDetail;
+}) {
   const { t } = useTranslation();
   const context = useChartContext();
   const pattern = useMemo(
@@ -92,7 +96,7 @@ export function WeekdayCard({ detail: { parameter, days } }: { detail: Parameter
       </Card>
     )
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.xs },

@@ -8,7 +8,7 @@ import { IconBadge } from '../../components/icons/IconBadge';
 import { ListRow, RowCard } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { SheetPortal } from '../../components/sheets/SheetPortal';
-import { useCatalog } from '../../context/catalog';
+import { useAllSettings, useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
 import { useServices } from '../../context/services';
 import { createTimestamp, getDay, getMinuteOfDay } from '../../domain/time';
@@ -22,7 +22,8 @@ import { useTransfer } from '../shared/transfer/useTransfer';
 function useLastBackupText(): string {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { settings, today } = useCatalog();
+  const { today } = useCatalog();
+  const settings = useAllSettings();
   const { formatDaysAgo, formatTime } = useFormatter();
   if (settings.lastBackupAt === null) {
     return t('backup.neverExported');

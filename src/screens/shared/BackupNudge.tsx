@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Button, IconButton } from '../../components/controls/Button';
 import { IconBadge } from '../../components/icons/IconBadge';
-import { useCatalog } from '../../context/catalog';
+import { useAllSettings, useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
 import { useServices } from '../../context/services';
 import { useFlag } from '../../context/useFlag';
@@ -20,7 +20,8 @@ export function BackupNudge() {
   const { t } = useTranslation();
   const fileExport = useFileExport();
   const { clock } = useServices();
-  const { settings, today } = useCatalog();
+  const { today } = useCatalog();
+  const settings = useAllSettings();
   const { formatShortDay } = useFormatter();
   const [dismissedAt, setDismissedAt] = useFlag<number>('backupNudgeDismissedAt');
   const { unexportedSince, dayStartHour } = settings;

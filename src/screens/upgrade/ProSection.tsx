@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { IconBadge } from '../../components/icons/IconBadge';
 import { ListRow, RowCard } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { useCatalog } from '../../context/catalog';
+import { useAllSettings, useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
 import { useServices } from '../../context/services';
 import { usePalette } from '../../context/theme';
@@ -15,7 +15,8 @@ import { useBillingRequest } from './useBillingRequest';
 
 function useProStatusText(): string {
   const { t } = useTranslation();
-  const { isPro, settings, today, activeParameters } = useCatalog();
+  const { isPro, today, activeParameters } = useCatalog();
+  const settings = useAllSettings();
   const { clock } = useServices();
   const { formatDaysAgo } = useFormatter();
   if (isPro && settings.proCheckedAt !== null) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -20,7 +21,7 @@ interface KeypadProps {
   onPressKey(key: KeypadKey): void;
 }
 
-export function Keypad({ rules, onPressKey }: KeypadProps) {
+export const Keypad = memo(function NumberKeypad({ rules, onPressKey }: KeypadProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { haptics } = useServices();
@@ -86,7 +87,7 @@ export function Keypad({ rules, onPressKey }: KeypadProps) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(palette => ({
   keypad: { gap: KEY_GAP },

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { useFormatter } from '../../../context/formatter';
 import { useSubmission } from '../../../context/useSubmission';
@@ -50,20 +50,42 @@ export function useEntryForm({ parameters, date = '', storedEntry }: EntryFormOp
     }
   }, [invalidParameterId]);
 
-  function getInitialText({ duration }: Parameter): string {
-    const numValue = storedEntry?.numValue ?? null;
-    return numValue === null ? (storedEntry?.textValue ?? '') : formatForInput(numValue, duration);
+  const getInitialText = useCallback(
+    ({ duration }: Parameter) => {
+      const numValue = storedEntry?.numValue ?? null;
+      return numValue === null
+        ? (storedEntry?.textValue ?? '')
+        : formatForInput(numValue, duration);
+    },
+    [formatForInput, storedEntry],
+  );
+
+  function getDraft(parameter: Parameter): ValueDraft {
+    return drafts.get(parameter.id) ?? createValueDraft(getInitialText(parameter));
   }
 
-  function getDraft(parameter: Parameter, source = drafts): ValueDraft {
-    return source.get(parameter.id) ?? createValueDraft(getInitialText(parameter));
-  }
+  const updateDraft = useCallback(
+    (parameter: Parameter, update: (draft: ValueDraft) => ValueDraft) => {
+      const initialDraft = createValueDraft(getInitialText(parameter));
+      setDrafts(previous =>
+        new Map(previous).set(parameter.id, update(previous.get(parameter.id) ?? initialDraft)),
+      );
+    },
+    [getInitialText],
+  );
 
-  function updateDraft(parameter: Parameter, update: (draft: ValueDraft) => ValueDraft): void {
-    setDrafts(previous =>
-      new Map(previous).set(parameter.id, update(getDraft(parameter, previous))),
-    );
-  }
+  // A stable handler keeps the keypad from rendering on each key press.
+  const { clearError } = submission;
+  const pressKey = useCallback(
+    (key: KeypadKey) => {
+      if (keypadParameter) {
+        clearError();
+        activeInputRef.current?.focus();
+        updateDraft(keypadParameter, draft => applyKeypadKey(draft, key));
+      }
+    },
+    [clearError, keypadParameter, updateDraft],
+  );
 
   const isValueChanged = (parameter: Parameter) =>
     getDraft(parameter).text !== getInitialText(parameter);
@@ -92,13 +114,7 @@ export function useEntryForm({ parameters, date = '', storedEntry }: EntryFormOp
       ref: parameterId === activeParameterId ? activeInputRef : null,
       onFocus: () => setActiveParameterId(parameterId),
     }),
-    pressKey(key: KeypadKey): void {
-      if (keypadParameter) {
-        submission.clearError();
-        focusActiveInput();
-        updateDraft(keypadParameter, draft => applyKeypadKey(draft, key));
-      }
-    },
+    pressKey,
 
     note,
     isNoteChanged: note !== initialNote,
