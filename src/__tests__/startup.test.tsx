@@ -1,7 +1,6 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { App } from '../../App';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getSettings } from '../db/settings';
-import { renderApp } from '../test-utils/renderApp';
+import { renderApp, renderAppWithServices } from '../test-utils/renderApp';
 import { createTestDevTools } from '../test-utils/testContext';
 
 beforeEach(() => {
@@ -11,7 +10,7 @@ beforeEach(() => {
 test('a database that fails to open can be retried', async () => {
   const { services } = createTestDevTools();
   jest.spyOn(services.sql, 'open').mockRejectedValueOnce(new Error('disk I/O error'));
-  render(<App services={services} />);
+  renderAppWithServices(services);
   fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
   expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
 });
@@ -19,7 +18,7 @@ test('a database that fails to open can be retried', async () => {
 test('a database from a newer version asks for an update', async () => {
   const { services } = createTestDevTools();
   await services.sql.connection.execute('PRAGMA user_version = 99');
-  render(<App services={services} />);
+  renderAppWithServices(services);
   expect(await screen.findByText('Update Daynotch')).toBeOnTheScreen();
 });
 

@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { App } from '../../../App';
+import { renderAppWithServices } from '../../test-utils/renderApp';
 import { createTestContext } from '../../test-utils/testContext';
 import { iosPickers } from '../pickers/iosPickers';
 
@@ -11,8 +11,8 @@ jest.mock('../device', () => ({ nativeClock: { getOffsetMinutes: () => 60 } }));
 async function selectYesterday() {
   const { services } = await createTestContext({ parameters: [{ name: 'Weight' }] });
   Linking.getInitialURL.mockResolvedValue('daynotch://parameters/weight/entry');
-  render(<App services={{ ...services, pickers: iosPickers }} />);
-  fireEvent.press(await screen.findByRole('button', { name: 'Date: Today' }, { timeout: 30_000 }));
+  renderAppWithServices({ ...services, pickers: iosPickers });
+  fireEvent.press(await screen.findByRole('button', { name: 'Date: Today' }));
   const picker = screen.UNSAFE_getByType(DateTimePicker);
   fireEvent(picker, 'valueChange', {}, new Date('2027-01-20T12:00:00+01:00'));
 }

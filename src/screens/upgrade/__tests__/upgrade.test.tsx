@@ -1,7 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { App } from '../../../../App';
-import { renderApp } from '../../../test-utils/renderApp';
+import { renderApp, renderAppWithServices } from '../../../test-utils/renderApp';
 import { createTestDevTools } from '../../../test-utils/testContext';
 
 async function openSettings() {
@@ -14,7 +13,7 @@ async function openUpgradeSheet() {
 }
 
 test('a build without billing lists the benefits and offers no purchase', async () => {
-  render(<App services={{ ...createTestDevTools().services, billing: undefined }} />);
+  renderAppWithServices({ ...createTestDevTools().services, billing: undefined });
   await openUpgradeSheet();
   expect(await screen.findByText('Purchases aren’t available in this build.')).toBeOnTheScreen();
   expect(screen.getByText('Unlimited parameters')).toBeOnTheScreen();
