@@ -17,7 +17,12 @@ test('a reminder appears as a browser notification that opens its Entry sheet', 
   await expect(page.getByText('only while Daynotch is open')).toBeVisible();
   await page.getByRole('button', { name: 'Add a reminder' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  // The timer starts after the save has reached the screen, but before a later query completes.
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: 'Reminders' }).click();
   await expect(page.getByText('Next: today')).toBeVisible();
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 
   await page.clock.fastForward('30:00');
   const listTitles = () =>

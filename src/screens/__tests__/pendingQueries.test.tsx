@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as detailActions from '../../actions/parameterDetail';
 import { listEntries } from '../../db/entries';
 import { parseIsoDate } from '../../domain/time';
 import { renderApp } from '../../test-utils/renderApp';
@@ -42,4 +43,21 @@ test('a CSV exported directly after narrowing the report has the new range', asy
   await screen.findByText(/\.csv$/);
   const [csv] = services.files.temporaryFiles.values();
   expect(csv.match(/2027-01-\d\d/g)).toEqual(['2027-01-20']);
+});
+
+test('Detail shows no median of the previous period while the new one loads', async () => {
+  const entries = [
+    ['2026-12-01T07:00', 80],
+    ['2026-12-02T07:00', 82],
+    ['2027-01-01T07:00', 70],
+    ['2027-01-02T07:00', 72],
+  ];
+  const cards = [{ kind: 'aggregate', period: 'month' }];
+  await renderApp({ parameters: [{ name: 'Weight', entries, cards }] });
+  fireEvent.press(await screen.findByText(/^This month/));
+  await screen.findByLabelText('Median: 71');
+  jest.spyOn(detailActions, 'loadExtendedStatistics').mockReturnValueOnce(new Promise(() => {}));
+  fireEvent.press(screen.getByLabelText('Previous month'));
+  await screen.findByLabelText('Max: 82');
+  expect(screen.getByLabelText('Median: …')).toBeOnTheScreen();
 });
