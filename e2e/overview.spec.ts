@@ -44,3 +44,9 @@ test('the last of 200 parameters can be reached', async ({ page, openApp }) => {
   await page.getByRole('img', { name: 'P0, 20 Jan: 0' }).hover();
   await scrollUntilRendered(page, page.getByLabel('P199, 20 Jan: 199'), 30_000);
 });
+
+test('an empty day of a counted parameter shows a plain dash', async ({ page, openApp }) => {
+  const parameters = [{ name: 'Coffee', aggregation: 'count', entries: [['2027-01-20T08:00', 1]] }];
+  await openApp({ path: '/overview', isPro: true, parameters });
+  await expect(page.getByText('—', { exact: true }).filter({ visible: true })).toHaveCount(6);
+});
