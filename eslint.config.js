@@ -45,6 +45,11 @@ module.exports = [
       'no-restricted-imports': [
         'error',
         { name: 'date-fns', message: 'Metro does not tree-shake: import date-fns/<function>.' },
+        {
+          name: 'd3-array',
+          importNames: ['median', 'quantile', 'thresholdFreedmanDiaconis'],
+          message: 'It passes an iterator to Float64Array.from, which Hermes reads as empty.',
+        },
       ],
       'react/jsx-no-literals': 'error',
       'react-native/no-color-literals': 'error',

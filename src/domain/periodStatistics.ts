@@ -1,4 +1,4 @@
-import { deviation, max, median } from 'd3-array';
+import { deviation, max, mean, quickselect } from 'd3-array';
 import { Fraction } from 'fraction.js';
 import type { Aggregation, DayNumber, DayRange, DaySummary, Weekday } from '../types';
 import { getAggregate, mergeSummaries } from './aggregation';
@@ -22,10 +22,18 @@ export interface Streaks {
   longestDayCount: number;
 }
 
+/** The `median` of d3-array returns `undefined` on Hermes, where typed arrays ignore iterators. */
+function computeMedian(values: readonly number[]): number | undefined {
+  const upperIndex = Math.floor(values.length / 2);
+  const partitionedValues = quickselect([...values], upperIndex);
+  const lowerValue = max(partitionedValues.slice(0, Math.ceil(values.length / 2)));
+  return mean([lowerValue, partitionedValues[upperIndex]]);
+}
+
 /** `scaledValues` are whole ten-thousandths. */
 export function computeSpread(scaledValues: readonly number[]): Spread {
   // A whole number or a half, which a double holds exactly.
-  const scaledMedian = median(scaledValues);
+  const scaledMedian = computeMedian(scaledValues);
   if (scaledMedian === undefined) {
     return { median: null, standardDeviation: null };
   }
