@@ -29,7 +29,7 @@ test('only the purchase state is kept', async () => {
     parameters: [],
     groups: [],
     tags: [],
-    settings: { theme: 'system', erasePending: false },
+    settings: { theme: 'system' },
   });
 });
 
@@ -41,6 +41,12 @@ test('flags and temporary files are deleted', async () => {
   await deleteAllData(context);
   expect(await flags.getItem('filter')).toBeNull();
   expect(files.temporaryFiles.size).toBe(0);
+});
+
+test('a completed clean-up is not pending', async () => {
+  const context = await createTestContext();
+  expect(await deleteAllData(context)).toBe(true);
+  expect((await context.store.read(getSettings)).erasePending).toBe(false);
 });
 
 test('a failed clean-up stays pending for the next start', async () => {
