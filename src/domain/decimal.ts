@@ -7,6 +7,7 @@ export const MAX_DECIMALS = 4;
 export const MAX_ABSOLUTE_VALUE = 999_999_999;
 /** The database holds each value multiplied by this factor, as an integer. */
 export const VALUE_SCALE = 10 ** MAX_DECIMALS;
+const COMPUTED_DECIMALS = 10;
 
 export function scaleValue(value: number): number {
   return Math.round(value * VALUE_SCALE);
@@ -16,9 +17,15 @@ export function unscaleToFraction(scaledValue: bigint): Fraction {
   return new Fraction(scaledValue, BigInt(VALUE_SCALE));
 }
 
-/** Exact for stored values; any other `number` is first rounded to MAX_DECIMALS places. */
+/** Exact for stored values. A computed double keeps enough places to be rounded once, for display. */
 export function convertToFraction(value: number | Fraction): Fraction {
-  return typeof value === 'number' ? unscaleToFraction(BigInt(scaleValue(value))) : value;
+  if (typeof value !== 'number') {
+    return value;
+  }
+  const scaledValue = scaleValue(value);
+  return scaledValue / VALUE_SCALE === value
+    ? unscaleToFraction(BigInt(scaledValue))
+    : new Fraction(value.toFixed(COMPUTED_DECIMALS));
 }
 
 export function roundHalfAwayFromZero(value: Fraction, decimals: number): Fraction {

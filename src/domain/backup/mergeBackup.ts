@@ -1,5 +1,6 @@
 import { v5 as createUuidV5 } from 'uuid';
-import type { Parameter, Settings } from '../../types';
+import type { Goal, Parameter, Settings } from '../../types';
+import { getTargetKind } from '../goalTarget';
 import { hasSameValueType } from '../parameterTypes';
 import type { ImportResult, MergeCounts } from '../transfer/importResult';
 import { resolveIncomingParameters } from '../transfer/incomingParameters';
@@ -86,6 +87,19 @@ function applyParameterAliases(records: BackupRecords, aliases: Aliases): Backup
   };
 }
 
+/** The goals of `source`, paused where the winning parameter gives their target another meaning. */
+function pauseReinterpretedGoals(source: BackupRecords, mergedParameters: Parameter[]): Goal[] {
+  const indexTargetKinds = (parameters: Parameter[]) =>
+    new Map(parameters.map(parameter => [parameter.id, getTargetKind(parameter)]));
+  const sourceKinds = indexTargetKinds(source.parameters);
+  const mergedKinds = indexTargetKinds(mergedParameters);
+  return source.goals.map(goal =>
+    sourceKinds.get(goal.parameterId) === mergedKinds.get(goal.parameterId)
+      ? goal
+      : { ...goal, active: false },
+  );
+}
+
 function addCounts(a: MergeCounts, b: MergeCounts): MergeCounts {
   return {
     added: a.added + b.added,
@@ -107,16 +121,21 @@ export function mergeBackup(localState: LocalState, backup: Backup): MergedBacku
     localState.isPro,
   );
 
+  const mergedParameters = mergeById(local.parameters, parameters);
+
   const records: BackupRecords = {
     groups: groups.records,
     tags: tags.records,
-    parameters: applyAliases(mergeById(local.parameters, parameters), 'groupId', groups.aliases),
+    parameters: applyAliases(mergedParameters, 'groupId', groups.aliases),
     parameterTags: applyAliases(
       [...local.parameterTags, ...incoming.parameterTags],
       'tagId',
       tags.aliases,
     ),
-    goals: mergeById(local.goals, incoming.goals),
+    goals: mergeById(
+      pauseReinterpretedGoals(local, mergedParameters),
+      pauseReinterpretedGoals(incoming, mergedParameters),
+    ),
     reminders: applyAliases(
       mergeById(local.reminders, incoming.reminders),
       'groupId',

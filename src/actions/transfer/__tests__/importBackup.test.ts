@@ -258,3 +258,25 @@ describe('settings', () => {
     expect(await context.store.read(getSettings)).toMatchObject({ proActive });
   });
 });
+
+test('a goal of 3 times is paused when a newer parameter turns it into a share', async () => {
+  const goal = {
+    id: 'goal',
+    parameterId: 'Walk',
+    comparison: 'atLeast',
+    target: 3,
+    period: 'week',
+    startDate: '2026-01-01',
+    active: true,
+  };
+  await importSections(context, {
+    parameters: [buildFileParameter('Walk', { type: 'boolean' })],
+    goals: [goal],
+  });
+  await importSections(context, {
+    parameters: [
+      buildFileParameter('Walk', { type: 'boolean', aggregation: 'avg', updatedAt: NEWER }),
+    ],
+  });
+  expect(JSON.parse(await exportBackupText(context)).goals).toMatchObject([{ active: false }]);
+});
