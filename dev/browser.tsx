@@ -1,6 +1,6 @@
 import { mountApp } from '../src/browser/mountApp';
 import { createBrowserServices } from '../src/browser/services';
-import { createWorkerSqlDriver } from '../src/browser/sql/workerSqlDriver';
+import { startWorkerSqlDriver } from '../src/browser/sql/workerSqlDriver';
 import { DevApp } from './DevApp';
 import { createDevTools, type DevTools } from './devTools';
 import type { Seed } from './seed';
@@ -15,7 +15,7 @@ declare global {
   }
 }
 
-const devTools = createDevTools(createBrowserServices(createWorkerSqlDriver()), localStorage);
+const devTools = createDevTools(createBrowserServices(await startWorkerSqlDriver()), localStorage);
 window.devTools = devTools;
 
 async function loadInitialData({ isPro, withSampleHistory, ...seed }: InitialData): Promise<void> {

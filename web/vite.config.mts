@@ -16,6 +16,24 @@ function createFallbackPagePlugin(): Plugin {
   };
 }
 
+/**
+ * Chromium compiles a classic script completely while the service worker caches it. A module is
+ * compiled function by function on first use, which slows the start and each screen's first opening.
+ */
+const classicScriptPlugin: Plugin = {
+  name: 'classic-script',
+  apply: 'build',
+  config: () => ({
+    define: { 'import.meta.url': 'location.href', 'import.meta.resolve': 'undefined' },
+    build: {
+      cssCodeSplit: false,
+      modulePreload: false,
+      rolldownOptions: { output: { format: 'iife' } },
+    },
+  }),
+  transformIndexHtml: html => html.replace('<script type="module"', '<script defer'),
+};
+
 const progressiveWebAppPlugin = VitePWA({
   injectRegister: 'script-defer',
   // An update replaces the cache and never reloads the page, so nothing typed is lost; the next
@@ -45,7 +63,7 @@ const progressiveWebAppPlugin = VitePWA({
 export default defineConfig(({ mode }) =>
   mergeConfig(createSharedConfig(mode), {
     root: import.meta.dirname,
-    plugins: [createFallbackPagePlugin(), progressiveWebAppPlugin],
+    plugins: [classicScriptPlugin, createFallbackPagePlugin(), progressiveWebAppPlugin],
     build: { outDir: '../dist' },
   }),
 );

@@ -8,6 +8,7 @@ export type SqlCommand =
 export type SqlRequest = SqlCommand & { requestId: number };
 
 export type SqlWorkerMessage =
+  | { type: 'started' }
   | { type: 'result'; requestId: number; rows: SqlRow[] }
   | { type: 'error'; requestId: number; message: string; reason?: DatabaseOpenError['reason'] }
   | { type: 'revoked' };

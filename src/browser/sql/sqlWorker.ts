@@ -11,12 +11,13 @@ const POOL_OPTIONS = {
   forceReinitIfPreviouslyFailed: true,
 };
 
-const sqliteModule = initSqlite();
-let connection: { execute: StatementExecutor; close(): void } | null = null;
-
 function postToPage(message: SqlWorkerMessage): void {
   self.postMessage(message);
 }
+
+postToPage({ type: 'started' });
+const sqliteModule = initSqlite();
+let connection: { execute: StatementExecutor; close(): void } | null = null;
 
 async function openConnection(takeOver: boolean): Promise<void> {
   let releaseLock: (() => void) | undefined;

@@ -7,7 +7,8 @@ interface PendingRequest {
 }
 
 /** SQLite on the origin's private file system. The worker starts loading immediately. */
-export function createWorkerSqlDriver(): SqlDriver {
+/** Resolves when the worker runs or has failed. From then on it needs no time of the page's thread. */
+export async function startWorkerSqlDriver(): Promise<SqlDriver> {
   const worker = new Worker(new URL('./sqlWorker.ts', import.meta.url), { type: 'module' });
   const pendingRequests = new Map<number, PendingRequest>();
   let nextRequestId = 0;
@@ -15,6 +16,9 @@ export function createWorkerSqlDriver(): SqlDriver {
   let revokeConnection: (() => void) | null = null;
 
   worker.addEventListener('message', ({ data: message }: MessageEvent<SqlWorkerMessage>) => {
+    if (message.type === 'started') {
+      return;
+    }
     if (message.type === 'revoked') {
       revokeConnection?.();
       return;
@@ -49,9 +53,20 @@ export function createWorkerSqlDriver(): SqlDriver {
     });
   }
 
+  await new Promise(resolve => {
+    worker.addEventListener('message', resolve, { once: true });
+    worker.addEventListener('error', resolve, { once: true });
+  });
+
+  // The worker opens the database while the app loads. The first `open` reports a failure.
+  let initialOpen: Promise<unknown> | null = sendCommand({ type: 'open', takeOver: false });
+  initialOpen.catch(() => {});
+
   return {
     async open({ takeOver = false, onRevoked }) {
-      await sendCommand({ type: 'open', takeOver });
+      const pendingOpen = initialOpen ?? sendCommand({ type: 'open', takeOver });
+      initialOpen = null;
+      await pendingOpen;
       let isRevoked = false;
       revokeConnection = () => {
         isRevoked = true;
