@@ -5,6 +5,14 @@ export const MAX_SEARCH_LENGTH = 100;
 // Matches that toLowerCase and toUpperCase do not give in both directions, and the two apostrophes.
 const EQUIVALENT_CHARACTERS = ['σςΣ', 'ßẞ', 'iIıİ', "'’"];
 const GLOB_WILDCARDS = '*?[';
+// LIKE equates only the two cases of an ASCII letter, and "i" has further forms.
+const LIKE_UNSUPPORTED_CHARACTERS = /[^a-hj-zA-HJ-Z0-9]/gu;
+
+export interface SearchPattern {
+  glob: string;
+  /** Matches a superset of `glob`, and rejects other text several times faster. */
+  like: string;
+}
 
 function createCharacterPattern(character: string): string {
   const forms =
@@ -27,16 +35,15 @@ function listSpellings(word: string): string[] {
   ]);
 }
 
-/**
- * One list of GLOB patterns per word of `searchText`; a text must match one pattern of every list.
- * LIKE is not used because it ignores case for ASCII letters only.
- */
-export function createSearchPatterns(searchText: string): string[][] {
+function createPattern(spelling: string): SearchPattern {
+  return {
+    glob: `*${Array.from(spelling, createCharacterPattern).join('')}*`,
+    like: `%${spelling.replace(LIKE_UNSUPPORTED_CHARACTERS, '_')}%`,
+  };
+}
+
+/** One list of patterns per word of `searchText`; a text must match one pattern of every list. */
+export function createSearchPatterns(searchText: string): SearchPattern[][] {
   const words = sanitizeText(searchText).split(/\s+/).filter(Boolean);
-  return words.map(word => {
-    const patterns = listSpellings(word).map(
-      spelling => `*${Array.from(spelling, createCharacterPattern).join('')}*`,
-    );
-    return [...new Set(patterns)];
-  });
+  return words.map(word => [...new Set(listSpellings(word))].map(createPattern));
 }

@@ -76,7 +76,7 @@ export const STEP_001 = [
   'CREATE INDEX entriesByDay ON entries (parameterKey, day, instantMs, scaledValue, hour)',
   'CREATE INDEX entriesByInstant ON entries (parameterKey, instantMs)',
   'CREATE INDEX entriesWithText ON entries (parameterKey, day, textValue) WHERE textValue IS NOT NULL',
-  'CREATE INDEX entriesWithNote ON entries (parameterKey, day) WHERE note IS NOT NULL',
+  'CREATE INDEX entriesWithNote ON entries (parameterKey, day, note) WHERE note IS NOT NULL',
 
   `CREATE TABLE goals (
     id TEXT PRIMARY KEY,

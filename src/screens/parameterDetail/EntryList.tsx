@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, VirtualizedList } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -52,7 +52,9 @@ interface EntryListProps {
 
 export function EntryList({ parameter, range, header, onAdd }: EntryListProps) {
   const { t } = useTranslation();
-  const { query, followVisibleRows } = useEntryWindow(parameter.id, range);
+  const { query: entryQuery, followVisibleRows } = useEntryWindow(parameter.id, range);
+  // The chart and the statistics render before the rows.
+  const query = { ...entryQuery, data: useDeferredValue(entryQuery.data) };
   const { offset = 0, entries = [] } = query.data ?? {};
   const rowCount = query.hasFailed ? 0 : offset + entries.length;
   const addButton = onAdd && (

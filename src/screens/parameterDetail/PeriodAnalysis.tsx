@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { loadParameterDetail, type ParameterDetail } from '../../actions/parameterDetail';
@@ -21,6 +21,7 @@ import { Headline } from './Headline';
 import { ParameterLinks } from './ParameterLinks';
 import { PeriodSwitcher } from './PeriodSwitcher';
 import { StatisticsCard } from './StatisticsCard';
+import { useExtendedStatistics } from './useExtendedStatistics';
 import type { PeriodControls } from './usePeriodSelection';
 import { WeekdayCard } from './WeekdayCard';
 
@@ -52,6 +53,9 @@ export function PeriodAnalysis({ parameter, periodControls }: PeriodAnalysisProp
       [catalog, parameter, selection, chartType, bucket],
     ),
   );
+  const statisticsQuery = useExtendedStatistics(parameter, selection.range, query.data);
+  // The weekday chart is below the first screenful, so the main chart need not wait for it.
+  const deferredDetail = useDeferredValue(query.data);
 
   function renderDetail(detail: ParameterDetail) {
     const { period, summary, lastLoggedDay } = detail;
@@ -77,9 +81,9 @@ export function PeriodAnalysis({ parameter, periodControls }: PeriodAnalysisProp
               }
               onOpenPeriod={selectPeriod}
             />
-            <StatisticsCard detail={detail} />
+            <StatisticsCard detail={detail} query={statisticsQuery} />
             <GoalPanel parameter={parameter} />
-            <WeekdayCard detail={detail} />
+            {deferredDetail && <WeekdayCard detail={deferredDetail} />}
           </>
         )}
         <ParameterLinks parameter={parameter} />

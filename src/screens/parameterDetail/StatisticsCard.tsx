@@ -1,7 +1,7 @@
-import { memo, useCallback } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { loadExtendedStatistics, type ParameterDetail } from '../../actions/parameterDetail';
+import type { ExtendedStatistics, ParameterDetail } from '../../actions/parameterDetail';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { estimateTextWidth } from '../../components/charts/geometry/labels';
@@ -11,10 +11,8 @@ import { ValueText } from '../../components/ValueText';
 import { useCatalog } from '../../context/catalog';
 import { useFormatter } from '../../context/formatter';
 import { createThemedStyles } from '../../context/theme';
-import { useLiveQuery } from '../../context/useLiveQuery';
-import { isSameRange } from '../../domain/periods';
+import type { LiveQuery } from '../../context/useLiveQuery';
 import { joinValue } from '../../i18n/valueFormat';
-import type { SqlExecutor } from '../../services/sql';
 import { SPACE, TEXT_STYLES } from '../../theme';
 import {
   listFurtherStatistics,
@@ -66,28 +64,20 @@ function StatisticGrid({ items, kind }: StatisticGridProps) {
   );
 }
 
+interface StatisticsCardProps {
+  detail: ParameterDetail;
+  query: LiveQuery<ExtendedStatistics>;
+}
+
 export const StatisticsCard = memo(function PeriodStatistics({
   detail,
-}: {
-  detail: ParameterDetail;
-}) {
-  const { parameter, range } = detail;
+  query,
+}: StatisticsCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
   const { today } = useCatalog();
-  const query = useLiveQuery(
-    useCallback(
-      async (db: SqlExecutor) => ({
-        range,
-        statistics: await loadExtendedStatistics(db, parameter, range, today),
-      }),
-      [parameter, range, today],
-    ),
-  );
-  const statistics =
-    query.data && isSameRange(query.data.range, range) ? query.data.statistics : undefined;
-  const furtherItems = listFurtherStatistics(detail, statistics, today, formatter);
+  const furtherItems = listFurtherStatistics(detail, query.data, today, formatter);
   return (
     <Card role="region" aria-label={t('detail.statistics.label')}>
       <StatisticGrid kind="main" items={listMainStatistics(detail, formatter)} />
