@@ -1,5 +1,5 @@
 import { group, index } from 'd3-array';
-import { listAmountUsages, listDayTotals, listLastEntriesOnDay } from '../db/dayLog';
+import { getAmountUsages, listDayTotals, listLastEntriesOnDay } from '../db/dayLog';
 import { getLatestEntries } from '../db/entries';
 import { isSummedNumber } from '../domain/aggregation';
 import { selectUsualAmounts } from '../domain/quickValues';
@@ -31,15 +31,14 @@ export async function loadDayLog(
   maxLatestDay = day,
 ): Promise<DayLog> {
   const totalParameterIds = parameters.filter(isSummedNumber).map(({ id }) => id);
-  const [dayTotals, dayEntries, latestEntries, amountUsages] = await Promise.all([
+  const [dayTotals, dayEntries, latestEntries, usagesById] = await Promise.all([
     listDayTotals(db, day),
     listLastEntriesOnDay(db, day, MAX_DAY_ENTRY_COUNT),
     getLatestEntries(db, maxLatestDay),
-    listAmountUsages(db, totalParameterIds, AMOUNT_SAMPLE_SIZE),
+    getAmountUsages(db, totalParameterIds, AMOUNT_SAMPLE_SIZE),
   ]);
   const totalsById = index(dayTotals, totals => totals.parameterId);
   const entriesById = group(dayEntries, entry => entry.parameterId);
-  const usagesById = group(amountUsages, usage => usage.parameterId);
 
   function buildParameterLog(parameter: Parameter): ParameterDayLog {
     const totals = totalsById.get(parameter.id);

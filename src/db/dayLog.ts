@@ -1,24 +1,39 @@
+import { rollups } from 'd3-array';
 import { VALUE_SCALE } from '../domain/decimal';
 import type { AmountUsage } from '../domain/quickValues';
 import type { SqlExecutor } from '../services/sql';
 import type { DayNumber, Entry, Summary } from '../types';
-import { combineSplitSum, SPLIT_SUM_SQL, type SplitSum } from './daySummaries';
-import { selectEntries } from './entries';
+import { combineSplitSum, SPLIT_SUM_SQL } from './daySummaries';
+import { decodeValue, selectEntries } from './entries';
+import { selectTuples } from './selectTuples';
 
 type DayTotals = Omit<Summary, 'latest'> & { parameterId: string };
 
+type DayTotalsTuple = [
+  parameterId: string,
+  count: number,
+  sumHigh: number | null,
+  sumLow: number | null,
+  scaledMin: number | null,
+  scaledMax: number | null,
+];
+
 /** One row for each parameter that has entries on `day`. */
 export async function listDayTotals(db: SqlExecutor, day: DayNumber): Promise<DayTotals[]> {
-  const rows = await db.execute<Omit<DayTotals, 'scaledSum'> & SplitSum>(
-    `SELECT p.id AS parameterId, count(*) AS count, ${SPLIT_SUM_SQL},
-       min(scaledValue) / ${VALUE_SCALE}.0 AS min, max(scaledValue) / ${VALUE_SCALE}.0 AS max
+  const tuples = await selectTuples<DayTotalsTuple>(
+    db,
+    'id, count, sumHigh, sumLow, min, max',
+    `SELECT p.id, count(*) AS count, ${SPLIT_SUM_SQL}, min(scaledValue) AS min, max(scaledValue) AS max
      FROM parameters p CROSS JOIN entries INDEXED BY entriesByDay USING (parameterKey)
      WHERE day = ? GROUP BY p.parameterKey`,
     [day],
   );
-  return rows.map(({ sumHigh, sumLow, ...totals }) => ({
-    ...totals,
+  return tuples.map(([parameterId, count, sumHigh, sumLow, scaledMin, scaledMax]) => ({
+    parameterId,
+    count,
     scaledSum: combineSplitSum({ sumHigh, sumLow }),
+    min: decodeValue(scaledMin),
+    max: decodeValue(scaledMax),
   }));
 }
 
@@ -39,19 +54,33 @@ export function listLastEntriesOnDay(
   );
 }
 
-/** The distinct values among the last `entryCount` entries of each parameter, most used first. */
-export function listAmountUsages(
+function countAmountUsages(scaledValues: number[]): AmountUsage[] {
+  return rollups(
+    scaledValues,
+    matches => matches.length,
+    scaledValue => scaledValue / VALUE_SCALE,
+  )
+    .map(([amount, useCount]) => ({ amount, useCount }))
+    .sort((a, b) => b.useCount - a.useCount);
+}
+
+/**
+ * The distinct values among the last `entryCount` entries of each parameter, by parameter id. The
+ * most used comes first, and among equals the most recent.
+ */
+export async function getAmountUsages(
   db: SqlExecutor,
   parameterIds: readonly string[],
   entryCount: number,
-): Promise<(AmountUsage & { parameterId: string })[]> {
-  return db.execute(
-    `SELECT p.id AS parameterId, e.scaledValue / ${VALUE_SCALE}.0 AS amount, count(*) AS useCount
-     FROM parameters p CROSS JOIN entries e ON e.sequence IN (
-       SELECT sequence FROM entries INDEXED BY entriesByInstant
-       WHERE parameterKey = p.parameterKey ORDER BY instantMs DESC, sequence DESC LIMIT ?)
-     WHERE p.id IN (SELECT value FROM json_each(?))
-     GROUP BY p.id, e.scaledValue ORDER BY useCount DESC, max(e.instantMs) DESC`,
+): Promise<Map<string, AmountUsage[]>> {
+  const rows = await db.execute<{ id: string; json: string }>(
+    `SELECT p.id, (
+       SELECT json_group_array(scaledValue) FROM (
+         SELECT scaledValue FROM entries INDEXED BY entriesByDay
+         WHERE parameterKey = p.parameterKey ORDER BY day DESC, instantMs DESC LIMIT ?)
+     ) AS json
+     FROM parameters p WHERE p.id IN (SELECT value FROM json_each(?))`,
     [entryCount, JSON.stringify(parameterIds)],
   );
+  return new Map(rows.map(({ id, json }) => [id, countAmountUsages(JSON.parse(json))]));
 }

@@ -5,6 +5,9 @@ import { useFormatter } from '../../../context/formatter';
 import { useActionContext } from '../../../context/services';
 import { useShowToast } from '../../../context/toast';
 
+/** Each update renders the screen, which takes its time from the transfer. */
+const PROGRESS_INTERVAL_MS = 150;
+
 export type TransferTask<Result> = (
   context: ActionContext,
   monitor: TransferMonitor,
@@ -37,12 +40,17 @@ export function useTransfer(): Transfer {
     }
     controller.current = new AbortController();
     showToast(null);
+    let lastUpdateMs = -Infinity;
+
+    function onProgress(ratio: number): void {
+      if (performance.now() - lastUpdateMs >= PROGRESS_INTERVAL_MS) {
+        lastUpdateMs = performance.now();
+        setProgress(Math.floor(ratio * 100) / 100);
+      }
+    }
+
     try {
-      return await task(context, {
-        signal: controller.current.signal,
-        // Whole percents limit the number of renders.
-        onProgress: ratio => setProgress(Math.floor(ratio * 100) / 100),
-      });
+      return await task(context, { signal: controller.current.signal, onProgress });
     } catch (error) {
       if (!(error instanceof TransferCancelledError)) {
         showToast({ message: formatError(error), isError: true });
