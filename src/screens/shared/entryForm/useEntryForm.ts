@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { useFormatter } from '../../../context/formatter';
+import { useServices } from '../../../context/services';
 import { useSubmission } from '../../../context/useSubmission';
 import { type EntryTime, getDefaultEntryTime } from '../../../domain/entryTime';
 import {
@@ -14,6 +15,12 @@ import { tryParseIsoDate } from '../../../domain/time';
 import type { Entry, IsoDate, Parameter } from '../../../types';
 import { useTimeContext } from '../useTimeContext';
 
+/**
+ * A native field reports the caret that a keypad press gave it, possibly after the next press.
+ * Applying that report would insert the following digit too early, so it is ignored for this long.
+ */
+const SELECTION_EVENT_DELAY_MS = 300;
+
 interface EntryFormOptions {
   /** The form has one value field for each. */
   parameters: readonly Parameter[];
@@ -26,6 +33,7 @@ interface EntryFormOptions {
 /** The state of the Entry sheet and of the group sheet. */
 export function useEntryForm({ parameters, date = '', storedEntry }: EntryFormOptions) {
   const { formatForInput } = useFormatter();
+  const { clock } = useServices();
   const getTimeContext = useTimeContext();
   const submission = useSubmission();
   const initialNote = storedEntry?.note ?? '';
@@ -34,6 +42,7 @@ export function useEntryForm({ parameters, date = '', storedEntry }: EntryFormOp
   const [pickedTime, setPickedTime] = useState<EntryTime>();
   const [activeParameterId, setActiveParameterId] = useState(parameters[0]?.id ?? null);
   const activeInputRef = useRef<TextInput>(null);
+  const lastKeyPressMs = useRef(0);
   const keypadParameter = parameters.find(
     ({ id, type }) => id === activeParameterId && type === 'number',
   );
@@ -79,12 +88,13 @@ export function useEntryForm({ parameters, date = '', storedEntry }: EntryFormOp
   const pressKey = useCallback(
     (key: KeypadKey) => {
       if (keypadParameter) {
+        lastKeyPressMs.current = clock.getNowMs();
         clearError();
         activeInputRef.current?.focus();
         updateDraft(keypadParameter, draft => applyKeypadKey(draft, key));
       }
     },
-    [clearError, keypadParameter, updateDraft],
+    [clearError, clock, keypadParameter, updateDraft],
   );
 
   const isValueChanged = (parameter: Parameter) =>
@@ -101,7 +111,9 @@ export function useEntryForm({ parameters, date = '', storedEntry }: EntryFormOp
       updateDraft(parameter, draft => replaceDraftText(draft, text));
     },
     changeSelection(parameter: Parameter, selection: ValueDraft['selection']): void {
-      updateDraft(parameter, draft => ({ ...draft, selection }));
+      if (Math.abs(clock.getNowMs() - lastKeyPressMs.current) > SELECTION_EVENT_DELAY_MS) {
+        updateDraft(parameter, draft => ({ ...draft, selection }));
+      }
     },
 
     /** The number field that the keypad edits; there is none while the system keyboard is in use. */
