@@ -23,6 +23,8 @@ export function EntryDetails({ form }: { form: EntryForm }) {
   const [isNoteOpen, setIsNoteOpen] = useState(hasStoredNote);
   const time = form.getTime();
   const day = getEntryDay(time, settings.dayStartHour);
+  // On a past day the row also has a forward button, so this one gives up its text.
+  const PreviousDayChip = day === today ? Chip : IconChip;
 
   function changeDay(newDay: DayNumber): void {
     form.changeTime(moveEntryToDay(time, newDay, getTimeContext()));
@@ -41,7 +43,7 @@ export function EntryDetails({ form }: { form: EntryForm }) {
     <>
       <View>
         <ChipGroup label={t('entry.details')} isScrollable>
-          <IconChip
+          <PreviousDayChip
             icon="chevronLeft"
             label={formatRelativeDay(day - 1, today)}
             onPress={() => stepToDay(day - 1)}
@@ -69,7 +71,6 @@ export function EntryDetails({ form }: { form: EntryForm }) {
           </TimeChip>
           {!isNoteOpen && (
             <Chip
-              icon="edit"
               label={t('entry.note')}
               accessibilityLabel={t('entry.addNote')}
               onPress={() => setIsNoteOpen(true)}
