@@ -131,3 +131,16 @@ test('a blood pressure reading is one sheet and one Save', async ({ page, openAp
     { parameterId: 'diastolic', value: 80, localTime: entries[0].localTime },
   ]);
 });
+
+test('100 quick taps on top of 12,000 entries all survive a restart', async ({ page, openApp }) => {
+  const entries = Array(12_000).fill(['2026-06-01T08:00Z', 1]);
+  await openApp({ path: '/log', parameters: [{ name: 'Stretch', type: 'boolean', entries }] });
+  await page.getByRole('button', { name: 'Log Stretch: Yes' }).evaluate(button => {
+    for (let tapCount = 0; tapCount < 100; tapCount++) {
+      button.click();
+    }
+  });
+  await expect(getRow(page, 'Stretch')).toContainText('100 entries', { timeout: 60_000 });
+  await page.goto('/parameters/stretch?period=all');
+  await expect(page.getByRole('group', { name: 'Count: 12,100' })).toBeVisible();
+});

@@ -29,12 +29,13 @@ export function pickBackup(page, text) {
 export async function startPausedImport(page) {
   await page.evaluate(() => {
     const { postMessage } = Worker.prototype;
+    // Later requests wait too, because statements must reach the worker in order.
+    let resumption = Promise.resolve();
     Worker.prototype.postMessage = function (request) {
       if (String(request.params).includes('entry-14999')) {
-        window.resumeImport = () => postMessage.call(this, request);
-      } else {
-        postMessage.call(this, request);
+        resumption = new Promise(resolve => (window.resumeImport = resolve));
       }
+      resumption.then(() => postMessage.call(this, request));
     };
   });
   await pickBackup(page, LARGE_BACKUP);
