@@ -1,3 +1,4 @@
+import { runSql } from './support/database';
 import { openTab } from './support/controls';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 import { saveValue } from './support/logging';
@@ -103,9 +104,16 @@ test('a card held at the bottom edge scrolls the page to the last position', asy
   await page.mouse.down();
   await page.mouse.move(360, 830, { steps: 5 });
   await expect(getHandle(page, 'P30')).toBeInViewport();
+  // P30 moves to the left column once P1 has taken the last position.
+  await expect
+    .poll(async () => (await getHandle(page, 'P30').boundingBox()).x)
+    .toBeLessThan(page.viewportSize().width / 2);
   await page.mouse.up();
-  await getHandle(page, 'P1').click();
-  await expect(page.getByRole('dialog')).toContainText('Position 30 of 30');
+  await expect
+    .poll(() =>
+      runSql(page, 'SELECT parameterId FROM dashboardCards ORDER BY position DESC LIMIT 1'),
+    )
+    .toEqual([{ parameterId: 'p1' }]);
 });
 
 test('a card is previewed while it is reconfigured, and saved as previewed', async ({

@@ -32,6 +32,7 @@ export function DragSurface({ label, isHandle, style, children, onPress }: DragS
     ...(isHandle ? IMMEDIATE_ACTIVATION : SCROLL_SAFE_ACTIVATION),
     disableReanimated: true,
     onBegin: event => {
+      isDragging.current = false;
       pointerStart.current = { x: event.absoluteX, y: event.absoluteY };
     },
     onActivate: () => {
