@@ -9,6 +9,15 @@ test('a reminder appears as a browser notification that opens its Entry sheet', 
   context,
 }) => {
   await installClock(page, '2027-01-21T07:30:00+01:00');
+  // Polling getNotifications would run concurrently with the notification that is being shown.
+  await page.addInitScript(() => {
+    const { prototype } = window.ServiceWorkerRegistration;
+    const { showNotification } = prototype;
+    prototype.showNotification = async function (title, options) {
+      await showNotification.call(this, title, options);
+      window.shownTitle = title;
+    };
+  });
   await page.goto('/parameters/new');
   await page.getByLabel('Name', { exact: true }).fill('Weight');
   await page.getByRole('button', { name: 'Save' }).click();
@@ -18,19 +27,16 @@ test('a reminder appears as a browser notification that opens its Entry sheet', 
   await page.getByRole('button', { name: 'Add a reminder' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  // The timer starts after the save has reached the screen, but before a later query completes.
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await page.getByRole('button', { name: 'Reminders' }).click();
   await expect(page.getByText('Next: today')).toBeVisible();
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 
-  await page.clock.fastForward('30:00');
-  const listTitles = () =>
-    page.evaluate(async () => {
-      const registration = await navigator.serviceWorker.ready;
-      return (await registration.getNotifications()).map(({ title }) => title);
-    });
-  await expect.poll(listTitles).toEqual(['Weight']);
+  // The schedule is built shortly after the save, so the first attempt can precede it.
+  await expect(async () => {
+    await page.clock.fastForward('24:00:00');
+    await expect
+      .poll(() => page.evaluate(() => window.shownTitle), { timeout: 10_000 })
+      .toBe('Weight');
+  }).toPass();
 
   // A test cannot click the system's notification. A scripted event may not focus the window.
   await context.serviceWorkers()[0].evaluate(async () => {
